@@ -1,0 +1,3 @@
+import type { cash as english } from '../en/cash';
+
+export const cash: typeof english = {};

@@ -1,0 +1,3 @@
+import type { agentErrors as english } from '../../en/errors/agent';
+
+export const agentErrors: typeof english = {};

@@ -1,0 +1,3 @@
+import type { authErrors as english } from '../../en/errors/auth';
+
+export const authErrors: typeof english = {};

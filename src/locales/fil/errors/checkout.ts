@@ -1,0 +1,3 @@
+import type { checkoutErrors as english } from '../../en/errors/checkout';
+
+export const checkoutErrors: typeof english = {};

@@ -1,0 +1,3 @@
+import type { homeErrors as english } from '../../en/errors/home';
+
+export const homeErrors: typeof english = {};

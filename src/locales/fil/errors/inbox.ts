@@ -1,0 +1,3 @@
+import type { inboxErrors as english } from '../../en/errors/inbox';
+
+export const inboxErrors: typeof english = {};

@@ -1,0 +1,3 @@
+import type { loansErrors as english } from '../../en/errors/loans';
+
+export const loansErrors: typeof english = {};

@@ -1,0 +1,3 @@
+import type { profileErrors as english } from '../../en/errors/profile';
+
+export const profileErrors: typeof english = {};

@@ -1,0 +1,3 @@
+import type { shopErrors as english } from '../../en/errors/shop';
+
+export const shopErrors: typeof english = {};

@@ -1,0 +1,3 @@
+import type { walletErrors as english } from '../../en/errors/wallet';
+
+export const walletErrors: typeof english = {};

@@ -1,0 +1,3 @@
+import type { glossary as english } from '../en/glossary';
+
+export const glossary: typeof english = {};

@@ -1,0 +1,3 @@
+import type { inbox as english } from '../en/inbox';
+
+export const inbox: typeof english = {};

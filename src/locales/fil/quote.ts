@@ -1,0 +1,3 @@
+import type { quote as english } from '../en/quote';
+
+export const quote: typeof english = {};

@@ -1,0 +1,3 @@
+import type { rewards as english } from '../en/rewards';
+
+export const rewards: typeof english = {};
