@@ -1,0 +1,116 @@
+const fixedColors = {
+  /** Text and icons over the hero gradient, a camera preview or a photo. */
+  onDark: '#ffffff',
+  bubble: '#2f5bbd',
+  camera: '#000000',
+  scrim: 'rgba(0, 0, 0, 0.64)',
+  thumb: '#ffffff',
+  /** Scanners need dark modules on a light ground in both colour schemes. */
+  qrBackground: '#ffffff',
+  qrForeground: '#000000',
+  transparent: 'transparent',
+};
+
+export const darkColors = {
+  ...fixedColors,
+  background: '#1a1a1a',
+  surface: '#2a2a2a',
+  surfaceRaised: '#363636',
+  surfaceSelected: '#474747',
+  tabBar: '#212121',
+  border: '#3a3a3a',
+  /** Outlines of unselected controls: at least 3:1 against a surface. */
+  outline: '#808080',
+  track: '#4a4a4a',
+  shadow: 'rgba(0, 0, 0, 0.4)',
+  text: '#ffffff',
+  textSecondary: '#a8a8a8',
+  accent: '#81b0ff',
+  onAccent: '#0d1b33',
+  success: '#6fd08c',
+  warning: '#ffb04d',
+  danger: '#ff8585',
+  violet: '#c9a7ff',
+  teal: '#5fd4d9',
+};
+
+export type Colors = typeof darkColors;
+export type ColorName = keyof Colors;
+
+export const lightColors: Colors = {
+  ...fixedColors,
+  background: '#f4f6fa',
+  surface: '#ffffff',
+  surfaceRaised: '#e8ecf4',
+  surfaceSelected: '#ffffff',
+  tabBar: '#ffffff',
+  border: '#dde2ec',
+  outline: '#858d9c',
+  track: '#d5dbe8',
+  shadow: 'rgba(20, 24, 31, 0.22)',
+  text: '#14181f',
+  textSecondary: '#59616f',
+  accent: '#2456c4',
+  onAccent: '#ffffff',
+  success: '#146c36',
+  warning: '#8a4b00',
+  danger: '#b82424',
+  violet: '#6b3fc0',
+  teal: '#0a6670',
+};
+
+export const heroGradient = ['#3566cc', '#1f3f8f', '#172a5e'] as const;
+
+/** The palette inside a hero card, the same in both colour schemes. */
+export const heroColors: Colors = {
+  ...darkColors,
+  surface: 'rgba(13, 27, 51, 0.28)',
+  surfaceRaised: 'rgba(13, 27, 51, 0.36)',
+  border: 'rgba(255, 255, 255, 0.2)',
+  track: 'rgba(255, 255, 255, 0.22)',
+  textSecondary: '#eaf0ff',
+  accent: '#ffffff',
+  onAccent: '#172a5e',
+};
+
+/** Fills for illustrations and confetti, which read on both backgrounds. */
+export const artworkColors = {
+  navy: '#172a5e',
+  deepBlue: '#1f3f8f',
+  blue: '#3566cc',
+  sky: '#81b0ff',
+  mist: '#cfdfff',
+  paper: '#ffffff',
+  amber: '#ffb04d',
+  green: '#3fb56a',
+  coral: '#f26d6d',
+  violet: '#b18cf5',
+};
+
+export type Tone =
+  'neutral' | 'accent' | 'success' | 'warning' | 'danger' | 'violet' | 'teal';
+
+export interface ToneColors {
+  foreground: string;
+  background: string;
+}
+
+/** Pairs each tone with a translucent tint of itself; `alphaHex` is two hex digits. */
+export function createTones(
+  colors: Colors,
+  alphaHex: string
+): Record<Tone, ToneColors> {
+  const createTone = (foreground: string) => ({
+    foreground,
+    background: `${foreground}${alphaHex}`,
+  });
+  return {
+    neutral: createTone(colors.textSecondary),
+    accent: createTone(colors.accent),
+    success: createTone(colors.success),
+    warning: createTone(colors.warning),
+    danger: createTone(colors.danger),
+    violet: createTone(colors.violet),
+    teal: createTone(colors.teal),
+  };
+}

@@ -1,0 +1,7 @@
+export { useTheme } from 'styled-components/native';
+export type { ColorName, Tone } from './colors';
+export { createHeroTheme, createNavigationTheme, createTheme } from './theme';
+export type { ColorScheme, Theme } from './theme';
+export { ThemeProvider } from './ThemeProvider';
+export { fonts, textVariants } from './typography';
+export type { FontWeight, TextVariant } from './typography';

@@ -1,0 +1,84 @@
+import moment from 'moment';
+
+/** An RFC 3339 timestamp, or milliseconds since the epoch. */
+export type Instant = string | number;
+
+const MANILA_OFFSET_MINUTES = 480;
+const FILIPINO_LOCALE = 'fil';
+
+// Defining a locale also selects it globally, so English is selected again.
+moment.defineLocale(FILIPINO_LOCALE, {
+  months:
+    'Enero Pebrero Marso Abril Mayo Hunyo Hulyo Agosto Setyembre Oktubre Nobyembre Disyembre'.split(
+      ' '
+    ),
+  monthsShort: 'Ene Peb Mar Abr Mayo Hun Hul Ago Set Okt Nob Dis'.split(' '),
+});
+moment.locale('en');
+
+function convertToManila(instant: Instant) {
+  return moment.utc(instant).utcOffset(MANILA_OFFSET_MINUTES);
+}
+
+/** The `YYYY-MM-DD` date in Manila at `instant`. */
+export function getBusinessDate(instant: Instant): string {
+  return convertToManila(instant).format('YYYY-MM-DD');
+}
+
+/** Days between two `YYYY-MM-DD` dates; negative when `endDate` is earlier. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return moment.utc(endDate).diff(moment.utc(startDate), 'days');
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return moment.utc(date).add(dayCount, 'days').format('YYYY-MM-DD');
+}
+
+/** The instant at which it is `hour` o'clock in Manila on `date`. */
+export function getManilaInstant(date: string, hour: number): Date {
+  return moment
+    .utc(date)
+    .add(hour * 60 - MANILA_OFFSET_MINUTES, 'minutes')
+    .toDate();
+}
+
+/** 1781 gives "29:41", and 3725 gives "1:02:05". */
+export function formatDuration(totalSeconds: number): string {
+  const seconds = Math.max(0, Math.floor(totalSeconds));
+  const hours = Math.floor(seconds / 3600);
+  const time = moment.utc(seconds * 1000);
+  return hours > 0 ? `${hours}:${time.format('mm:ss')}` : time.format('m:ss');
+}
+
+/** A `date` is `YYYY-MM-DD` and never shifts. An `instant` shows in Manila time. */
+export function createDateFormatter(language: string) {
+  const locale = language === FILIPINO_LOCALE ? FILIPINO_LOCALE : 'en';
+  const formatCalendarDate = (date: string, pattern: string) =>
+    moment.utc(date).locale(locale).format(pattern);
+  const formatInstant = (instant: Instant, pattern: string) =>
+    convertToManila(instant).locale(locale).format(pattern);
+
+  return {
+    /** "May 10, 2027" */
+    formatDate: (date: string) => formatCalendarDate(date, 'MMM D, YYYY'),
+    /** "May 10" */
+    formatShortDate: (date: string) => formatCalendarDate(date, 'MMM D'),
+    /** "June", also from `YYYY-MM` */
+    formatMonth: (date: string) => formatCalendarDate(date, 'MMMM'),
+    /** "June 2027", also from `YYYY-MM` */
+    formatMonthYear: (date: string) => formatCalendarDate(date, 'MMMM YYYY'),
+    /** "9:12 AM" */
+    formatTime: (instant: Instant) => formatInstant(instant, 'h:mm A'),
+    /** "May 10, 2027" */
+    formatInstantDate: (instant: Instant) =>
+      formatInstant(instant, 'MMM D, YYYY'),
+    /** "May 10, 9:12 AM" */
+    formatShortDateTime: (instant: Instant) =>
+      formatInstant(instant, 'MMM D, h:mm A'),
+    /** "May 10, 2027, 9:12 AM" */
+    formatDateTime: (instant: Instant) =>
+      formatInstant(instant, 'MMM D, YYYY, h:mm A'),
+  };
+}
+
+export type DateFormatter = ReturnType<typeof createDateFormatter>;
