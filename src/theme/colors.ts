@@ -17,6 +17,8 @@ export const darkColors = {
   surface: '#2a2a2a',
   surfaceRaised: '#363636',
   surfaceSelected: '#474747',
+  surfaceInset: '#1f1f1f',
+  sheet: '#2a2a2a',
   tabBar: '#212121',
   border: '#3a3a3a',
   /** Outlines of unselected controls: at least 3:1 against a surface. */
@@ -43,6 +45,8 @@ export const lightColors: Colors = {
   surface: '#ffffff',
   surfaceRaised: '#e8ecf4',
   surfaceSelected: '#ffffff',
+  surfaceInset: '#f4f6fa',
+  sheet: '#ffffff',
   tabBar: '#ffffff',
   border: '#dde2ec',
   outline: '#858d9c',

@@ -1,6 +1,12 @@
 export { useTheme } from 'styled-components/native';
+export { artworkColors } from './colors';
 export type { ColorName, Tone } from './colors';
-export { createHeroTheme, createNavigationTheme, createTheme } from './theme';
+export {
+  createHeroTheme,
+  createNavigationTheme,
+  createSheetTheme,
+  createTheme,
+} from './theme';
 export type { ColorScheme, Theme } from './theme';
 export { ThemeProvider } from './ThemeProvider';
 export { fonts, textVariants } from './typography';

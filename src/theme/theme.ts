@@ -1,6 +1,5 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
 import {
-  artworkColors,
   createTones,
   darkColors,
   heroColors,
@@ -36,7 +35,6 @@ export function createTheme(
     colors,
     tones: createTones(colors, isDark ? '1f' : '1a'),
     heroGradient,
-    artworkColors,
     fonts,
     textScale,
     totalTextScale: textScale * systemFontScale,
@@ -50,6 +48,16 @@ export type Theme = ReturnType<typeof createTheme>;
 /** Recolours `theme` for content that sits on the hero gradient. */
 export function createHeroTheme(theme: Theme): Theme {
   return { ...theme, colors: heroColors, tones: createTones(heroColors, '1f') };
+}
+
+/** Recolours `theme` so that cards and fields stay visible inside a sheet. */
+export function createSheetTheme(theme: Theme): Theme {
+  const { colors, tones } = createTheme(theme.isDark ? 'dark' : 'light');
+  return {
+    ...theme,
+    tones,
+    colors: { ...colors, surface: colors.surfaceInset },
+  };
 }
 
 export function createNavigationTheme(theme: Theme): NavigationTheme {

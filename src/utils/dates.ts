@@ -1,20 +1,10 @@
 import moment from 'moment';
+import 'moment/locale/fil';
 
 /** An RFC 3339 timestamp, or milliseconds since the epoch. */
 export type Instant = string | number;
 
 const MANILA_OFFSET_MINUTES = 480;
-const FILIPINO_LOCALE = 'fil';
-
-// Defining a locale also selects it globally, so English is selected again.
-moment.defineLocale(FILIPINO_LOCALE, {
-  months:
-    'Enero Pebrero Marso Abril Mayo Hunyo Hulyo Agosto Setyembre Oktubre Nobyembre Disyembre'.split(
-      ' '
-    ),
-  monthsShort: 'Ene Peb Mar Abr Mayo Hun Hul Ago Set Okt Nob Dis'.split(' '),
-});
-moment.locale('en');
 
 function convertToManila(instant: Instant) {
   return moment.utc(instant).utcOffset(MANILA_OFFSET_MINUTES);
@@ -52,11 +42,10 @@ export function formatDuration(totalSeconds: number): string {
 
 /** A `date` is `YYYY-MM-DD` and never shifts. An `instant` shows in Manila time. */
 export function createDateFormatter(language: string) {
-  const locale = language === FILIPINO_LOCALE ? FILIPINO_LOCALE : 'en';
   const formatCalendarDate = (date: string, pattern: string) =>
-    moment.utc(date).locale(locale).format(pattern);
+    moment.utc(date).locale(language).format(pattern);
   const formatInstant = (instant: Instant, pattern: string) =>
-    convertToManila(instant).locale(locale).format(pattern);
+    convertToManila(instant).locale(language).format(pattern);
 
   return {
     /** "May 10, 2027" */

@@ -1,3 +1,57 @@
 import type { common as english } from '../en/common';
 
-export const common: typeof english = {};
+export const common: typeof english = {
+  back: 'Bumalik',
+  cancel: 'Kanselahin',
+  choose: 'Pumili ng isa',
+  chooseDate: 'Pumili ng petsa',
+  clear: 'Burahin',
+  close: 'Isara',
+  continue: 'Magpatuloy',
+  copied: 'Nakopya na',
+  copy: 'Kopyahin',
+  done: 'Tapos na',
+  explainTerm: 'Ipapaliwanag ang ibig sabihin nito',
+  gotIt: 'Okay, gets ko na',
+  loadFailed: 'Hindi namin ito ma-load',
+  loading: 'Naglo-load',
+  noMatches: 'Walang tugma. I-check ang spelling.',
+  notNow: 'Huwag muna',
+  retry: 'Subukan ulit',
+  save: 'I-save',
+  search: 'Maghanap',
+  seeAll: 'Tingnan lahat',
+  share: 'I-share',
+  amountErrors: {
+    empty: 'Ilagay ang halaga.',
+    invalid: 'Numero lang, gaya ng 1,500 o 1500.50.',
+    zero: 'Dapat higit sa ₱0 ang halaga.',
+    negative: 'Hindi puwedeng negative ang halaga.',
+    tooManyDecimals: 'Hanggang 2 decimal lang, gaya ng 1500.50.',
+    ambiguousComma:
+      'I-check ang comma. Tuldok ang gamitin sa sentimo, gaya ng 1,500.50.',
+    tooLarge: 'Masyadong malaki ang halagang iyan.',
+  },
+  offline: {
+    title: 'Offline ka',
+    dataAge: 'Huling na-update noong {{time}}',
+    reconnecting: 'Kokonekta kami ulit kapag may signal na.',
+  },
+  pin: {
+    title: 'Ilagay ang PIN mo',
+    forgot: 'Nakalimutan ang PIN?',
+    delete: 'Burahin ang huling numero',
+    face: 'I-confirm gamit ang mukha',
+    fingerprint: 'I-confirm gamit ang fingerprint',
+    progress: '{{entered}} sa {{total}} numero ang nailagay',
+  },
+  status: {
+    done: 'Tapos na',
+    current: 'Kasalukuyan',
+    due: 'Dapat nang bayaran',
+    overdue: 'Lampas na sa due date',
+    failed: 'Hindi natuloy',
+    upcoming: 'Paparating',
+    locked: 'Naka-lock',
+  },
+};

@@ -1,0 +1,63 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { IconButton } from '../buttons/IconButton';
+import { Text } from '../text/Text';
+import { Row } from './Stack';
+
+export interface ScreenHeaderProps {
+  title?: string;
+  /** With it, a back button and a compact title. Without it, a tab's large title. */
+  onBack?: () => void;
+  headerRight?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  onBack,
+  headerRight,
+}: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  return (
+    <Header>
+      <Row gap={0} style={{ flexGrow: 1, flexShrink: 1 }}>
+        {onBack && (
+          <BackSlot>
+            <IconButton
+              icon={ChevronLeft}
+              label={t('common.back')}
+              onPress={onBack}
+            />
+          </BackSlot>
+        )}
+        {!!title && (
+          <Text
+            role="heading"
+            variant={onBack ? 'heading' : 'title'}
+            numberOfLines={2}
+          >
+            {title}
+          </Text>
+        )}
+      </Row>
+      {headerRight && (
+        <Row gap={4} style={{ maxWidth: '60%' }}>
+          {headerRight}
+        </Row>
+      )}
+    </Header>
+  );
+}
+
+const Header = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  min-height: 60px;
+  padding: 8px ${({ theme }) => theme.spacing.screen}px;
+`;
+
+const BackSlot = styled.View`
+  margin-left: -12px;
+`;

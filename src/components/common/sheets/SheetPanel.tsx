@@ -1,0 +1,136 @@
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, ScrollView, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { useTheme } from '../../../theme';
+import { IconButton } from '../buttons/IconButton';
+import { HAS_NATIVE_DRIVER } from '../hooks/useReducedMotion';
+import { SCROLL_TAB_INDEX } from '../layout/scrolling';
+import { Stack } from '../layout/Stack';
+import { Text } from '../text/Text';
+
+export interface SheetPanelProps {
+  title: string;
+  /** Centred under the title. */
+  message?: string;
+  onClose: () => void;
+  /** False ignores the backdrop, a drag and Android back, as during a request. */
+  isDismissible?: boolean;
+  /** Pinned under the scrolling content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+const DISMISS_DISTANCE = 80;
+
+export function SheetPanel({
+  title,
+  message,
+  onClose,
+  isDismissible = true,
+  footer,
+  children,
+}: SheetPanelProps) {
+  const { t } = useTranslation();
+  const { colors, radii, sizes, spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [dragOffset] = useState(() => new Animated.Value(0));
+
+  const drag = usePanGesture({
+    enabled: isDismissible,
+    activeOffsetY: 8,
+    onUpdate: ({ translationY }) =>
+      dragOffset.setValue(Math.max(0, translationY)),
+    onDeactivate: ({ translationY }) => {
+      if (translationY > DISMISS_DISTANCE) {
+        onClose();
+      }
+      Animated.timing(dragOffset, {
+        toValue: 0,
+        duration: 200,
+        useNativeDriver: HAS_NATIVE_DRIVER,
+      }).start();
+    },
+  });
+
+  return (
+    <Animated.View
+      onAccessibilityEscape={isDismissible ? onClose : undefined}
+      style={{
+        alignSelf: 'center',
+        flexShrink: 1,
+        width: '100%',
+        maxWidth: sizes.contentMaxWidth,
+        marginTop: insets.top + spacing.md,
+        paddingBottom: insets.bottom + spacing.md,
+        borderTopLeftRadius: radii.hero,
+        borderTopRightRadius: radii.hero,
+        backgroundColor: colors.sheet,
+        transform: [{ translateY: dragOffset }],
+      }}
+    >
+      <GestureDetector gesture={drag}>
+        <View style={{ paddingHorizontal: 52, paddingBottom: spacing.xs }}>
+          <Handle />
+          <Text role="heading" variant="heading" weight="bold" align="center">
+            {title}
+          </Text>
+        </View>
+      </GestureDetector>
+      <CloseSlot>
+        <IconButton
+          icon={X}
+          color="textSecondary"
+          label={t('common.close')}
+          isDisabled={!isDismissible}
+          onPress={onClose}
+        />
+      </CloseSlot>
+      <ScrollView
+        tabIndex={SCROLL_TAB_INDEX}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={{ flexGrow: 0 }}
+        contentContainerStyle={{
+          gap: spacing.md,
+          paddingHorizontal: spacing.screen,
+          paddingTop: message ? 0 : spacing.md,
+          paddingBottom: spacing.xs,
+        }}
+      >
+        {!!message && (
+          <Text variant="bodySmall" color="textSecondary" align="center">
+            {message}
+          </Text>
+        )}
+        {children}
+      </ScrollView>
+      {footer && (
+        <Stack
+          gap={spacing.sm}
+          style={{ paddingHorizontal: spacing.screen, paddingTop: spacing.lg }}
+        >
+          {footer}
+        </Stack>
+      )}
+    </Animated.View>
+  );
+}
+
+const Handle = styled.View`
+  align-self: center;
+  width: 36px;
+  height: 5px;
+  margin: 10px 0 14px;
+  border-radius: 3px;
+  background-color: ${({ theme }) => theme.colors.track};
+`;
+
+const CloseSlot = styled.View`
+  position: absolute;
+  top: 19px;
+  right: 8px;
+`;
