@@ -63,6 +63,11 @@ export default defineConfig(
               message: 'Production code must not import from dev/ or test/.',
             },
             {
+              regex: '^(zod(?!/v3$)(/.*)?|@hookform/resolvers/zod)$',
+              message:
+                'Use zod/v3 with @hookform/resolvers/standard-schema; the other entry points add 0.5 MB of bytecode.',
+            },
+            {
               regex: '^lucide-react-native$',
               allowTypeImports: true,
               message:
