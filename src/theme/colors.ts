@@ -1,3 +1,5 @@
+const TINT_ALPHA_HEX = '1f';
+
 const fixedColors = {
   /** Text and icons over the hero gradient, a camera preview or a photo. */
   onDark: '#ffffff',
@@ -95,26 +97,42 @@ export type Tone =
   'neutral' | 'accent' | 'success' | 'warning' | 'danger' | 'violet' | 'teal';
 
 export interface ToneColors {
+  /** For text and icons. */
   foreground: string;
+  /** For bars and dots. */
+  fill: string;
+  /** A translucent tint, behind `foreground`. */
   background: string;
 }
 
-/** Pairs each tone with a translucent tint of itself; `alphaHex` is two hex digits. */
+/** The light scheme's text colours are too dark to look amber or green as fills. */
+const lightFills: Partial<Record<Tone, string>> = {
+  success: '#1f9d55',
+  warning: '#d97a00',
+  danger: '#dc3d3d',
+  violet: '#9565ee',
+};
+
 export function createTones(
   colors: Colors,
-  alphaHex: string
+  isDark: boolean
 ): Record<Tone, ToneColors> {
-  const createTone = (foreground: string) => ({
-    foreground,
-    background: `${foreground}${alphaHex}`,
-  });
-  return {
-    neutral: createTone(colors.textSecondary),
-    accent: createTone(colors.accent),
-    success: createTone(colors.success),
-    warning: createTone(colors.warning),
-    danger: createTone(colors.danger),
-    violet: createTone(colors.violet),
-    teal: createTone(colors.teal),
+  const createTone = (tone: Tone) => {
+    const foreground = colors[getToneColorName(tone)];
+    const fill = isDark ? foreground : (lightFills[tone] ?? foreground);
+    return { foreground, fill, background: `${fill}${TINT_ALPHA_HEX}` };
   };
+  return {
+    neutral: createTone('neutral'),
+    accent: createTone('accent'),
+    success: createTone('success'),
+    warning: createTone('warning'),
+    danger: createTone('danger'),
+    violet: createTone('violet'),
+    teal: createTone('teal'),
+  };
+}
+
+export function getToneColorName(tone: Tone): ColorName {
+  return tone === 'neutral' ? 'textSecondary' : tone;
 }

@@ -1,5 +1,5 @@
 export { useTheme } from 'styled-components/native';
-export { artworkColors } from './colors';
+export { artworkColors, getToneColorName } from './colors';
 export type { ColorName, Tone } from './colors';
 export {
   createHeroTheme,

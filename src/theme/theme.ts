@@ -33,7 +33,7 @@ export function createTheme(
     ...metrics,
     isDark,
     colors,
-    tones: createTones(colors, isDark ? '1f' : '1a'),
+    tones: createTones(colors, isDark),
     heroGradient,
     fonts,
     textScale,
@@ -47,7 +47,7 @@ export type Theme = ReturnType<typeof createTheme>;
 
 /** Recolours `theme` for content that sits on the hero gradient. */
 export function createHeroTheme(theme: Theme): Theme {
-  return { ...theme, colors: heroColors, tones: createTones(heroColors, '1f') };
+  return { ...theme, colors: heroColors, tones: createTones(heroColors, true) };
 }
 
 /** Recolours `theme` so that cards and fields stay visible inside a sheet. */

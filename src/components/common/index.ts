@@ -1,4 +1,4 @@
-export { getToneColorName, Icon, IconTile } from './artwork/Icon';
+export { Icon, IconTile } from './artwork/Icon';
 export type { IconComponent } from './artwork/Icon';
 export * from './artwork/Illustration';
 export * from './artwork/Logo';

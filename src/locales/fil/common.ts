@@ -12,7 +12,7 @@ export const common: typeof english = {
   copy: 'Kopyahin',
   done: 'Tapos na',
   explainTerm: 'Ipapaliwanag ang ibig sabihin nito',
-  gotIt: 'Okay, gets ko na',
+  gotIt: 'Okay',
   loadFailed: 'Hindi namin ito ma-load',
   loading: 'Naglo-load',
   noMatches: 'Walang tugma. I-check ang spelling.',

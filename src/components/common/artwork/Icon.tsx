@@ -1,7 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { useTheme, type ColorName, type Tone } from '../../../theme';
+import {
+  getToneColorName,
+  useTheme,
+  type ColorName,
+  type Tone,
+} from '../../../theme';
 
 export type IconComponent = LucideIcon;
 
@@ -16,10 +21,6 @@ interface IconTileProps {
   icon: IconComponent;
   tone?: Tone;
   size?: number;
-}
-
-export function getToneColorName(tone: Tone): ColorName {
-  return tone === 'neutral' ? 'textSecondary' : tone;
 }
 
 /** A decorative icon. The control or text beside it carries the meaning. */

@@ -18,7 +18,7 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** Disables the button and shows the reason above it. */
   disabledReason?: string | null;
-  /** The button's share of a Row. */
+  /** The button's share of a Row, which should set `stacksOnLargeText`. */
   flex?: number;
   accessibilityLabel?: string;
   testID?: string;
@@ -62,7 +62,7 @@ export function Button({
   );
 
   return (
-    <Stack gap={8} justify="flex-end" style={flexStyle}>
+    <Stack gap={8} justify="flex-end" style={[flexStyle, { maxWidth: '100%' }]}>
       {!!disabledReason && (
         <Text
           variant="bodySmall"

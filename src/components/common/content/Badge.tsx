@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
-import type { Tone } from '../../../theme';
-import { getToneColorName, Icon, type IconComponent } from '../artwork/Icon';
+import { getToneColorName, type Tone } from '../../../theme';
+import { Icon, type IconComponent } from '../artwork/Icon';
 import { Text } from '../text/Text';
 
 interface BadgeProps {

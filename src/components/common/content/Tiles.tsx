@@ -1,11 +1,12 @@
-import { useTheme, type Tone } from '../../../theme';
-import { getToneColorName, Icon, type IconComponent } from '../artwork/Icon';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { getToneColorName, useTheme, type Tone } from '../../../theme';
+import { Icon, type IconComponent } from '../artwork/Icon';
 import { Touchable } from '../buttons/Touchable';
 import { Card } from '../layout/Card';
 import { Row, useRowFlex } from '../layout/Stack';
 import { FinanceTerm, type FinanceTermName } from '../text/FinanceTerm';
 import { Text } from '../text/Text';
-import type { ReactNode } from 'react';
 
 interface StatTileProps {
   label: string;
@@ -24,6 +25,11 @@ interface ActionTileProps {
   isDisabled?: boolean;
 }
 
+/** The mean width of a character of a peso figure in the heading variant. */
+const CHARACTER_WIDTH = 10.5;
+/** The screen margins, the gap and the padding of two tiles abreast. */
+const TILE_PAIR_INSET = 116;
+
 /** Lays tiles out at equal size, and one per line at large text. */
 export function TileRow({ children }: { children: ReactNode }) {
   return (
@@ -41,6 +47,11 @@ export function StatTile({
   term,
   onPress,
 }: StatTileProps) {
+  const { isLargeText } = useTheme();
+  const { width } = useWindowDimensions();
+  const isCramped =
+    !isLargeText &&
+    value.length * CHARACTER_WIDTH > (width - TILE_PAIR_INSET) / 2;
   return (
     <Card flex={1} gap={4} justify="space-between" onPress={onPress}>
       <Row gap={6}>
@@ -53,7 +64,7 @@ export function StatTile({
           </Text>
         )}
       </Row>
-      <Text variant={value.length > 9 ? 'bodyStrong' : 'heading'}>{value}</Text>
+      <Text variant={isCramped ? 'label' : 'heading'}>{value}</Text>
     </Card>
   );
 }

@@ -29,7 +29,7 @@ export function Skeleton({ children }: { children: ReactNode }) {
         duration: 700,
         useNativeDriver: HAS_NATIVE_DRIVER,
       });
-    const pulse = Animated.loop(Animated.sequence([fadeTo(0.55), fadeTo(1)]));
+    const pulse = Animated.loop(Animated.sequence([fadeTo(0.6), fadeTo(1)]));
     pulse.start();
     return () => pulse.stop();
   }, [isReducedMotion, opacity]);
@@ -58,7 +58,7 @@ export function SkeletonBlock({
         width,
         height,
         borderRadius: radius,
-        backgroundColor: colors.surfaceRaised,
+        backgroundColor: colors.track,
       }}
     />
   );

@@ -101,6 +101,7 @@ export function Select<Value extends string>({
         ]}
         flatListProps={{
           accessibilityLabel: undefined,
+          initialNumToRender: 16,
           keyboardDismissMode: 'on-drag',
           ListEmptyComponent: (
             <Stack padding={20}>

@@ -7,10 +7,9 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
-import { Row } from '../layout/Stack';
-import { Text } from '../text/Text';
+import { SliderLabels, type SliderLabelsProps } from './SliderLabels';
 
-interface SliderProps {
+interface SliderProps extends SliderLabelsProps {
   /** Whole numbers. For uneven stops, slide over an array's indexes. */
   value: number;
   min: number;
@@ -20,9 +19,6 @@ interface SliderProps {
   /** Read by screen readers, as in "Term" and "9 months". */
   label: string;
   valueText: string;
-  minLabel?: string;
-  centerLabel?: string;
-  maxLabel?: string;
   isDisabled?: boolean;
 }
 
@@ -51,10 +47,8 @@ export function Slider({
   onChange,
   label,
   valueText,
-  minLabel,
-  centerLabel,
-  maxLabel,
   isDisabled = false,
+  ...labels
 }: SliderProps) {
   const [width, setWidth] = useState(0);
   const isEnabled = !isDisabled && max > min;
@@ -134,19 +128,7 @@ export function Slider({
           </ThumbRange>
         </View>
       </GestureDetector>
-      {(!!minLabel || !!maxLabel) && (
-        <Row justify="space-between" align="flex-start" gap={8}>
-          <Text variant="caption" color="textSecondary">
-            {minLabel}
-          </Text>
-          <Text variant="caption" weight="medium" align="center">
-            {centerLabel}
-          </Text>
-          <Text variant="caption" color="textSecondary" align="right">
-            {maxLabel}
-          </Text>
-        </Row>
-      )}
+      <SliderLabels {...labels} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { View } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 import { useServices } from '../../../services';
 import { createHeroTheme, useTheme } from '../../../theme';
@@ -21,6 +22,8 @@ export function Card({
 }: CardProps) {
   const { colors, radii, spacing } = useTheme();
   const flexStyle = useRowFlex(flex);
+  // Padding on a flex child would skew its share of the row, so a wrapper takes `flex`.
+  const isWrapped = onPress !== undefined || flex !== undefined;
   const content = (
     <Stack
       padding={spacing.lg}
@@ -28,22 +31,23 @@ export function Card({
       style={[
         { backgroundColor: colors.surface, borderRadius: radii.card },
         isSelected && { boxShadow: `inset 0 0 0 2px ${colors.accent}` },
-        onPress ? { flexGrow: 1 } : flexStyle,
+        isWrapped && { flexGrow: 1 },
         style,
       ]}
     />
   );
-  return onPress ? (
-    <Touchable
-      accessibilityLabel={accessibilityLabel}
-      onPress={onPress}
-      style={flexStyle}
-    >
-      {content}
-    </Touchable>
-  ) : (
-    content
-  );
+  if (onPress) {
+    return (
+      <Touchable
+        accessibilityLabel={accessibilityLabel}
+        onPress={() => onPress()}
+        style={flexStyle}
+      >
+        {content}
+      </Touchable>
+    );
+  }
+  return isWrapped ? <View style={flexStyle}>{content}</View> : content;
 }
 
 /** The blue gradient card. Text, bars and buttons inside it recolour themselves. */
@@ -67,7 +71,10 @@ export function HeroCard({
     </Gradient>
   );
   return onPress ? (
-    <Touchable accessibilityLabel={accessibilityLabel} onPress={onPress}>
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress()}
+    >
       {content}
     </Touchable>
   ) : (

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { useTheme } from '../../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
 import { Row } from './Stack';
@@ -19,6 +20,7 @@ export function ScreenHeader({
   headerRight,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <Header>
       <Row gap={0} style={{ flexGrow: 1, flexShrink: 1 }}>
@@ -35,14 +37,14 @@ export function ScreenHeader({
           <Text
             role="heading"
             variant={onBack ? 'heading' : 'title'}
-            numberOfLines={2}
+            numberOfLines={3}
           >
             {title}
           </Text>
         )}
       </Row>
       {headerRight && (
-        <Row gap={4} style={{ maxWidth: '60%' }}>
+        <Row gap={4} style={{ maxWidth: isLargeText ? '100%' : '60%' }}>
           {headerRight}
         </Row>
       )}
@@ -53,7 +55,8 @@ export function ScreenHeader({
 const Header = styled.View`
   flex-direction: row;
   align-items: center;
-  gap: 12px;
+  flex-wrap: ${({ theme }) => (theme.isLargeText ? 'wrap' : 'nowrap')};
+  gap: 4px 12px;
   min-height: 60px;
   padding: 8px ${({ theme }) => theme.spacing.screen}px;
 `;

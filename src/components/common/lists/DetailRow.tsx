@@ -60,5 +60,5 @@ const LegendDot = styled.View<{ $tone: Tone }>`
   width: 10px;
   height: 10px;
   border-radius: 5px;
-  background-color: ${({ theme, $tone }) => theme.tones[$tone].foreground};
+  background-color: ${({ theme, $tone }) => theme.tones[$tone].fill};
 `;

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useTheme, type ColorName, type Tone } from '../../../theme';
 import { Icon, IconTile, type IconComponent } from '../artwork/Icon';
 import { Touchable, type TouchableProps } from '../buttons/Touchable';
@@ -15,7 +15,7 @@ export interface ListRowProps extends Pick<
   titleColor?: ColorName;
   subtitle?: string;
   subtitleColor?: ColorName;
-  /** Drawn on a tile tinted with `tone`. */
+  /** Drawn on a tile tinted with `tone`. Left out at large text, for room. */
   icon?: IconComponent;
   tone?: Tone;
   /** Replaces the tile, such as a StatusIcon or an Avatar. */
@@ -32,6 +32,8 @@ export interface ListRowProps extends Pick<
   isDisabled?: boolean;
   onPress?: () => void;
 }
+
+const NARROW_WIDTH = 360;
 
 export function ListRow({
   title,
@@ -51,12 +53,15 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const { isLargeText } = useTheme();
+  const { width } = useWindowDimensions();
+  const isStacked =
+    isLargeText || (width < NARROW_WIDTH && !!icon && !!trailing);
   const details = (!!trailing || value !== undefined) && (
     <Row
       gap={8}
       isWrapping
-      justify={isLargeText ? 'flex-start' : 'flex-end'}
-      style={isLargeText ? { marginTop: 4 } : { maxWidth: '62%' }}
+      justify={isStacked ? 'flex-start' : 'flex-end'}
+      style={isStacked ? { marginTop: 4 } : { maxWidth: '62%' }}
     >
       {trailing}
       {value !== undefined && (
@@ -72,7 +77,9 @@ export function ListRow({
   const content = (
     <>
       {leading ??
-        (icon && <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />)}
+        (icon && !isLargeText && (
+          <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />
+        ))}
       <Stack flex={1} gap={0}>
         <Text
           weight={isCompact ? 'medium' : 'semibold'}
@@ -88,9 +95,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
-        {isLargeText && details}
+        {isStacked && details}
       </Stack>
-      {!isLargeText && details}
+      {!isStacked && details}
       {hasChevron ? (
         <Icon icon={ChevronRight} color="textSecondary" />
       ) : (

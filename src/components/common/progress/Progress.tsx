@@ -140,7 +140,7 @@ export function ProgressRing({
           {percent > 0 && (
             <Circle
               {...ring}
-              stroke={tones[tone].foreground}
+              stroke={tones[tone].fill}
               strokeLinecap="round"
               strokeDasharray={[(circumference * percent) / 100, circumference]}
             />
@@ -161,5 +161,5 @@ const Track = styled.View`
 const Segment = styled.View<{ $tone: Tone | null }>`
   border-radius: 5px;
   background-color: ${({ theme, $tone }) =>
-    $tone === null ? theme.colors.track : theme.tones[$tone].foreground};
+    $tone === null ? theme.colors.track : theme.tones[$tone].fill};
 `;

@@ -50,8 +50,8 @@ export function ConfirmSheet({
         </>
       }
     >
-      {children}
       {!!error && <Notice tone="danger" message={error} />}
+      {children}
     </Sheet>
   );
 }

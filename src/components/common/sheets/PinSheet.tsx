@@ -30,15 +30,22 @@ export function PinSheet({
       isDismissible={!padProps.isBusy}
       onClose={onClose}
       onHidden={onHidden}
-    >
-      <PinPad {...padProps} isDisabled={padProps.isDisabled || !isVisible} />
-      {onForgotPin && (
-        <TextLink
-          label={t('common.pin.forgot')}
-          isDisabled={padProps.isBusy}
-          onPress={onForgotPin}
-        />
-      )}
-    </Sheet>
+      // Pinned, so that a long message scrolls and the keys stay on screen.
+      footer={
+        <>
+          <PinPad
+            {...padProps}
+            isDisabled={padProps.isDisabled || !isVisible}
+          />
+          {onForgotPin && (
+            <TextLink
+              label={t('common.pin.forgot')}
+              isDisabled={padProps.isBusy}
+              onPress={onForgotPin}
+            />
+          )}
+        </>
+      }
+    />
   );
 }

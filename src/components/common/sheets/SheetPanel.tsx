@@ -65,7 +65,7 @@ export function SheetPanel({
         width: '100%',
         maxWidth: sizes.contentMaxWidth,
         marginTop: insets.top + spacing.md,
-        paddingBottom: insets.bottom + spacing.md,
+        paddingBottom: Math.max(insets.bottom + spacing.sm, spacing.xl),
         borderTopLeftRadius: radii.hero,
         borderTopRightRadius: radii.hero,
         backgroundColor: colors.sheet,
@@ -111,7 +111,10 @@ export function SheetPanel({
       {footer && (
         <Stack
           gap={spacing.sm}
-          style={{ paddingHorizontal: spacing.screen, paddingTop: spacing.lg }}
+          style={{
+            paddingHorizontal: spacing.screen,
+            paddingTop: children ? spacing.lg : spacing.sm,
+          }}
         >
           {footer}
         </Stack>
