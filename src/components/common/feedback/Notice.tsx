@@ -49,7 +49,11 @@ export function Notice({
   useAnnouncement(isAlert ? (message ?? title) : null);
 
   return (
-    <Container $tone={color} role={isAlert ? 'alert' : undefined}>
+    <Container
+      accessible={onAction === undefined}
+      $tone={color}
+      role={isAlert ? 'alert' : undefined}
+    >
       <Icon icon={icon ?? defaultIcon} color={color} />
       <Stack flex={1} gap={2}>
         {!!title && (

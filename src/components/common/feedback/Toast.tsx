@@ -79,6 +79,7 @@ function Toast({ message, tone }: ToastContent) {
 
   return (
     <Animated.View
+      accessible
       role="alert"
       style={{
         position: 'absolute',

@@ -59,7 +59,7 @@ export function FieldError({ message }: { message?: string | null }) {
     return null;
   }
   return (
-    <Row role="alert" gap={6} align="flex-start">
+    <Row accessible role="alert" gap={6} align="flex-start">
       <Stack style={{ paddingTop: 2 }}>
         <Icon icon={CircleAlert} size={16} color="danger" />
       </Stack>
