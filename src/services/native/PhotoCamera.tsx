@@ -59,6 +59,8 @@ export function PhotoCamera({
       isActive={isActive && isForeground}
       outputs={[output]}
       style={style}
+      // Android's default SurfaceView ignores rounded corners and transitions.
+      implementationMode="compatible"
       onError={onError}
     />
   );

@@ -43,6 +43,8 @@ export function QrScanner({
       outputs={[output]}
       torchMode={canSetTorch ? torchMode : undefined}
       style={style}
+      // Android's default SurfaceView ignores rounded corners and transitions.
+      implementationMode="compatible"
       onStarted={() => setIsRunning(true)}
       onStopped={() => setIsRunning(false)}
       onError={onError}
