@@ -1,0 +1,12 @@
+//! The Gaan server with fake providers, seed data and the `/dev` routes. The API tests use it too.
+
+pub mod borrowers;
+pub mod database;
+pub mod fakes;
+pub mod routes;
+pub mod seed;
+pub mod settings;
+pub mod settlement;
+mod state;
+
+pub use state::DevState;

@@ -1,0 +1,51 @@
+//! The development entry point.
+
+use std::net::SocketAddr;
+
+use anyhow::Context;
+use clap::Parser;
+use gaan_dev::{
+    DevState, database::prepare_database, fakes::Fakes, routes::build_dev_router,
+    seed::seed_database, settlement::run_automatic_settlement,
+};
+use gaan_server::{background::start_background_tasks, domain::phone::load_phone_metadata};
+use tokio::net::TcpListener;
+use tokio_util::sync::CancellationToken;
+use tracing_subscriber::EnvFilter;
+
+#[derive(Parser)]
+struct Arguments {
+    #[arg(long, env, default_value = "postgres://127.0.0.1/gaan_dev")]
+    database_url: String,
+    #[arg(long, env, default_value = "127.0.0.1:4000")]
+    listen_address: SocketAddr,
+    #[arg(long, env, default_value_t = 20)]
+    database_pool_size: u32,
+}
+
+#[tokio::main]
+async fn main() -> anyhow::Result<()> {
+    let arguments = Arguments::parse();
+    let log_filter =
+        EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,gaan_dev=info".into());
+    tracing_subscriber::fmt().with_env_filter(log_filter).init();
+    load_phone_metadata();
+
+    let pool = prepare_database(&arguments.database_url, arguments.database_pool_size).await?;
+    let state = DevState::new(pool.clone(), Fakes::load(pool).await?)?;
+    seed_database(&state).await.context("seeding failed")?;
+    start_background_tasks(&state.app, &CancellationToken::new()).await?;
+    tokio::spawn(run_automatic_settlement(state.clone()));
+
+    let listener = TcpListener::bind(arguments.listen_address)
+        .await
+        .with_context(|| {
+            format!(
+                "cannot listen on LISTEN_ADDRESS {}",
+                arguments.listen_address
+            )
+        })?;
+    tracing::info!("listening on http://{}", listener.local_addr()?);
+    let service = build_dev_router(&state).into_make_service_with_connect_info::<SocketAddr>();
+    Ok(axum::serve(listener, service).await?)
+}

@@ -1,0 +1,5 @@
+use crate::DevState;
+
+pub async fn seed_staff(_state: &DevState) -> anyhow::Result<()> {
+    Ok(())
+}

@@ -1,0 +1,17 @@
+//! What every route shares: errors, extractors, paging and the router.
+
+mod error;
+pub mod errors;
+mod extract;
+mod openapi;
+mod page;
+mod roles;
+mod router;
+
+pub use error::{ApiError, ApiResult, ErrorCode, FieldError};
+pub use extract::{Json, Path, Query, ValidJson, convert_body_rejection, convert_json_error};
+pub use page::{Page, PageQuery};
+pub use roles::{Agent, Borrower, Cashier};
+pub use router::{build_openapi_document, build_router};
+
+pub use crate::auth::Session;

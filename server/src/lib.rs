@@ -1,0 +1,43 @@
+//! The lending API of the Gaan app.
+
+pub mod account;
+pub mod agent;
+pub mod auth;
+pub mod background;
+pub mod borrower;
+pub mod chat;
+pub mod checkout;
+pub mod credit_line;
+pub mod database;
+pub mod disbursement;
+pub mod domain;
+pub mod feature;
+pub mod flexi;
+pub mod gateway;
+pub mod health;
+pub mod http;
+pub mod idempotency;
+pub mod jobs;
+pub mod kyc;
+pub mod ledger;
+pub mod legal;
+pub mod live;
+pub mod loan;
+pub mod notification;
+pub mod payment;
+pub mod payout_account;
+pub mod photo;
+pub mod privacy;
+pub mod profile;
+pub mod providers;
+pub mod purchase;
+pub mod quote;
+pub mod rate_limit;
+pub mod rewards;
+pub mod secrets;
+pub mod settings;
+mod state;
+pub mod store;
+pub mod wallet;
+
+pub use state::AppState;

@@ -1,0 +1,5 @@
+use crate::feature::Feature;
+
+pub fn describe_feature() -> Feature {
+    Feature::default()
+}
