@@ -1,9 +1,29 @@
 //! The real router on PostgreSQL, with fake providers. Each test has its own database.
 
+mod access;
+mod agent;
 mod auth;
+mod chat;
+mod checkout;
+mod credit_line;
+mod disbursement;
+mod flexi;
 mod http;
 mod jobs;
+mod kyc;
 mod ledger;
 mod live;
+mod loan;
+mod notification;
+mod operator;
+mod payment;
 mod pin;
+mod privacy;
+mod production;
+mod profile;
+mod purchase;
+mod quote;
+mod rewards;
+mod store;
 mod support;
+mod wallet;

@@ -3,7 +3,10 @@
 mod clock;
 mod gateway;
 mod messages;
+mod notifications;
 mod people;
+mod purchases;
+mod qr;
 mod settings;
 
 use axum::{
@@ -34,6 +37,9 @@ pub fn build_dev_router(state: &DevState) -> Router {
             get(settings::get_settings).post(settings::update_settings),
         )
         .route("/dev/sms", get(messages::list_sms))
+        .merge(purchases::build_routes())
+        .merge(notifications::build_routes())
+        .merge(qr::build_routes())
         .with_state(state.clone())
         .merge(state.api_router.clone())
         .layer(CorsLayer::very_permissive())

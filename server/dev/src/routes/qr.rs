@@ -1,0 +1,7 @@
+use axum::Router;
+
+use crate::DevState;
+
+pub(super) fn build_routes() -> Router<DevState> {
+    Router::new()
+}
