@@ -1,0 +1,13 @@
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { name } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/services/native';
+
+const services = createNativeServices();
+
+function Root() {
+  return createElement(App, { services });
+}
+
+AppRegistry.registerComponent(name, () => Root);
