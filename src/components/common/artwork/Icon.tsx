@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
@@ -24,7 +25,7 @@ interface IconTileProps {
 }
 
 /** A decorative icon. The control or text beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'text',
@@ -36,7 +37,7 @@ export function Icon({
       <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});
 
 export function IconTile({ icon, tone = 'accent', size = 44 }: IconTileProps) {
   return (

@@ -50,20 +50,19 @@ export function Select<Value extends string>({
   );
   const { label, error } = fieldProps;
   const selectedLabel = options.find((option) => option.value === value)?.label;
+  const placeholderText = placeholder ?? t('common.choose');
   const textStyle = getTextStyle(theme, 'body');
 
   return (
     <Field {...fieldProps}>
       <Dropdown
         testID={testID}
-        accessibilityLabel={
-          selectedLabel ? `${label}, ${selectedLabel}` : label
-        }
+        accessibilityLabel={`${label}, ${selectedLabel ?? placeholderText}`}
         data={items}
         labelField="label"
         valueField="value"
         value={value}
-        placeholder={placeholder ?? t('common.choose')}
+        placeholder={placeholderText}
         disable={isDisabled}
         onChange={(option: Option<Value>) => onChange(option.value)}
         onChangeText={setQuery}

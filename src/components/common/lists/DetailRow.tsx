@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import { useTheme, type ColorName, type Tone } from '../../../theme';
 import { Row } from '../layout/Stack';
@@ -16,7 +17,7 @@ interface DetailRowProps {
   isTotal?: boolean;
 }
 
-export function DetailRow({
+export const DetailRow = memo(function DetailRow({
   label,
   value,
   valueColor,
@@ -54,7 +55,7 @@ export function DetailRow({
       </Text>
     </Row>
   );
-}
+});
 
 const LegendDot = styled.View<{ $tone: Tone }>`
   width: 10px;

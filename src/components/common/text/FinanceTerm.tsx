@@ -1,6 +1,6 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { glossary } from '../../../locales/en/glossary';
 import type { ColorName, TextVariant } from '../../../theme';
@@ -23,7 +23,7 @@ interface FinanceTermProps {
 }
 
 /** A label that opens a plain explanation of `term`. */
-export function FinanceTerm({
+export const FinanceTerm = memo(function FinanceTerm({
   term,
   label,
   variant = 'bodySmall',
@@ -61,4 +61,4 @@ export function FinanceTerm({
       </Sheet>
     </>
   );
-}
+});
