@@ -1,4 +1,5 @@
 import { agent } from './agent';
+import { app } from './app';
 import { auth } from './auth';
 import { cash } from './cash';
 import { chat } from './chat';
@@ -10,7 +11,6 @@ import { glossary } from './glossary';
 import { home } from './home';
 import { inbox } from './inbox';
 import { loans } from './loans';
-import { navigation } from './navigation';
 import { onboarding } from './onboarding';
 import { payment } from './payment';
 import { profile } from './profile';
@@ -22,6 +22,7 @@ import { wallet } from './wallet';
 
 export const fil = {
   agent,
+  app,
   auth,
   cash,
   chat,
@@ -33,7 +34,6 @@ export const fil = {
   home,
   inbox,
   loans,
-  navigation,
   onboarding,
   payment,
   profile,

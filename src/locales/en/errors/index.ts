@@ -1,3 +1,4 @@
+import type { ErrorCode } from '../../../services/api';
 import { agentErrors } from './agent';
 import { authErrors } from './auth';
 import { cashErrors } from './cash';
@@ -36,4 +37,4 @@ export const errors = {
   ...scanErrors,
   ...shopErrors,
   ...walletErrors,
-};
+} satisfies Record<ErrorCode, string>;

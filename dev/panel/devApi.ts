@@ -1,0 +1,4 @@
+import { readApiUrl } from '../../src/services/browser';
+import { DevApi } from '../DevApi';
+
+export const devApi = new DevApi(readApiUrl());

@@ -1,0 +1,5 @@
+import { Screen } from '../common';
+
+export function AgentHomeScreen() {
+  return <Screen title="AgentHome">{null}</Screen>;
+}

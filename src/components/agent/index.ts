@@ -1,0 +1,1 @@
+export type { AgentParamList } from './routes';

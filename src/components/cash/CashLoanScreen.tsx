@@ -1,0 +1,5 @@
+import { Screen } from '../common';
+
+export function CashLoanScreen() {
+  return <Screen title="CashLoan">{null}</Screen>;
+}

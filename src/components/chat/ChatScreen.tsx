@@ -1,0 +1,5 @@
+import { Screen } from '../common';
+
+export function ChatScreen() {
+  return <Screen title="Chat">{null}</Screen>;
+}

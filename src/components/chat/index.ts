@@ -1,0 +1,3 @@
+export { ChatOutboxProvider } from './ChatOutboxProvider';
+export { useChatBadgeCount } from './hooks/useChatBadgeCount';
+export type { ChatTabParams } from './routes';

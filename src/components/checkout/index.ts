@@ -1,0 +1,1 @@
+export type { CheckoutParamList } from './routes';

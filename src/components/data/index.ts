@@ -1,0 +1,3 @@
+export { OfflineNotice } from './OfflineNotice';
+export { PrivateImage } from './PrivateImage';
+export { QueryContent } from './QueryContent';

@@ -1,0 +1,5 @@
+import { Screen } from '../common';
+
+export function FlexiScreen() {
+  return <Screen title="Flexi">{null}</Screen>;
+}

@@ -1,0 +1,1 @@
+export type { FlexiParamList } from './routes';

@@ -1,0 +1,5 @@
+import { Screen } from '../common';
+
+export function InboxScreen() {
+  return <Screen title="Inbox">{null}</Screen>;
+}

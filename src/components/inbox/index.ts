@@ -1,0 +1,2 @@
+export { NotificationSync } from './NotificationSync';
+export type { InboxParamList } from './routes';

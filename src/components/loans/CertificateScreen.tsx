@@ -1,0 +1,5 @@
+import { Screen } from '../common';
+
+export function CertificateScreen() {
+  return <Screen title="Certificate">{null}</Screen>;
+}

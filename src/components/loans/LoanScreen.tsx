@@ -1,0 +1,5 @@
+import { Screen } from '../common';
+
+export function LoanScreen() {
+  return <Screen title="Loan">{null}</Screen>;
+}

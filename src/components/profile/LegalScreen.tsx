@@ -1,0 +1,5 @@
+import { Screen } from '../common';
+
+export function LegalScreen() {
+  return <Screen title="Legal">{null}</Screen>;
+}

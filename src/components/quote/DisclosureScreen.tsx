@@ -1,0 +1,5 @@
+import { Screen } from '../common';
+
+export function DisclosureScreen() {
+  return <Screen title="Disclosure">{null}</Screen>;
+}

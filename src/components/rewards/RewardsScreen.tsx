@@ -1,0 +1,5 @@
+import { Screen } from '../common';
+
+export function RewardsScreen() {
+  return <Screen title="Rewards">{null}</Screen>;
+}

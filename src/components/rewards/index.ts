@@ -1,0 +1,1 @@
+export type { RewardsParamList } from './routes';

@@ -1,0 +1,1 @@
+export type { ShopParamList } from './routes';

@@ -1,0 +1,5 @@
+import { Screen } from '../common';
+
+export function CashInScreen() {
+  return <Screen title="CashIn">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../common';
+
+export function WalletScreen() {
+  return <Screen title="Wallet">{null}</Screen>;
+}

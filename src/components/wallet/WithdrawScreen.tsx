@@ -1,0 +1,5 @@
+import { Screen } from '../common';
+
+export function WithdrawScreen() {
+  return <Screen title="Withdraw">{null}</Screen>;
+}

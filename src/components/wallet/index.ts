@@ -1,0 +1,1 @@
+export type { WalletParamList } from './routes';

@@ -1,0 +1,16 @@
+import type { FeatureRoutes } from '../../navigation/types';
+import { CashInScreen } from './CashInScreen';
+import { WalletScreen } from './WalletScreen';
+import { WithdrawScreen } from './WithdrawScreen';
+
+export type WalletParamList = {
+  Wallet: undefined;
+  CashIn: undefined;
+  Withdraw: undefined;
+};
+
+export const walletRoutes: FeatureRoutes<WalletParamList> = {
+  Wallet: { component: WalletScreen, path: 'wallet' },
+  CashIn: { component: CashInScreen, path: 'wallet/cash-in' },
+  Withdraw: { component: WithdrawScreen },
+};

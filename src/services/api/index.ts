@@ -1,0 +1,7 @@
+export { ApiError, hasErrorCode } from './ApiError';
+export type { ErrorCode, FieldError } from './ApiError';
+export { createApiClient, createAuthHeaders, unwrap } from './createApiClient';
+export type { ApiClient } from './createApiClient';
+export { encodeMultipart } from './encodeMultipart';
+export type { LiveEvent, LiveTopic } from './LiveEventClient';
+export { invalidateTopic, persisted } from './queryCache';
