@@ -5,6 +5,8 @@ mod borrowers;
 mod staff;
 mod stores;
 
+pub use stores::{ZERO_INTEREST_STORE_NAME, seed_stores};
+
 use crate::DevState;
 
 pub async fn seed_database(state: &DevState) -> anyhow::Result<()> {
@@ -14,7 +16,7 @@ pub async fn seed_database(state: &DevState) -> anyhow::Result<()> {
     if is_seeded {
         return Ok(());
     }
-    stores::seed_stores(state).await?;
+    seed_stores(state).await?;
     staff::seed_staff(state).await?;
     applicants::seed_applicants(state).await?;
     borrowers::seed_borrowers(state).await
