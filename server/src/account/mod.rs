@@ -1,5 +1,13 @@
+//! The figures on a borrower's Home screen.
+
+mod queries;
+mod response;
+mod routes;
+
+use utoipa_axum::routes;
+
 use crate::feature::Feature;
 
 pub fn describe_feature() -> Feature {
-    Feature::default()
+    Feature::default().with_routes(routes!(routes::get_account))
 }

@@ -5,12 +5,14 @@ pub mod errors;
 mod extract;
 mod openapi;
 mod page;
+mod refusal;
 mod roles;
 mod router;
 
 pub use error::{ApiError, ApiResult, ErrorCode, FieldError};
 pub use extract::{Json, Path, Query, ValidJson, convert_body_rejection, convert_json_error};
 pub use page::{Page, PageQuery};
+pub use refusal::Refusal;
 pub use roles::{Agent, Borrower, Cashier};
 pub use router::{build_openapi_document, build_router};
 

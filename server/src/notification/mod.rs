@@ -1,5 +1,26 @@
+//! Notifications: stored once, then shown in the inbox, pushed until acknowledged, and emailed.
+
+mod create;
+mod email;
+mod kind;
+mod push;
+mod queries;
+mod routes;
+mod templates;
+mod text;
+
+pub use create::{Notification, create_notification, publish_notification, store_notification};
+pub use kind::NotificationKind;
+use utoipa_axum::routes;
+
 use crate::feature::Feature;
 
 pub fn describe_feature() -> Feature {
     Feature::default()
+        .with_routes(routes!(routes::list_notifications))
+        .with_routes(routes!(routes::list_undelivered_notifications))
+        .with_routes(routes!(routes::acknowledge_notifications))
+        .with_routes(routes!(routes::mark_notifications_read))
+        .with_job::<email::EmailNotification>()
+        .with_recurring_job(&push::RetryPushes)
 }
