@@ -8,4 +8,5 @@ CREATE TABLE jobs (
     last_error text
 );
 CREATE INDEX ON jobs (run_at, id);
+CREATE INDEX ON jobs (kind) WHERE failure_count > 0;
 CREATE UNIQUE INDEX ON jobs (kind) WHERE is_recurring;

@@ -7,6 +7,7 @@ pub mod background;
 pub mod borrower;
 pub mod chat;
 pub mod checkout;
+pub mod commands;
 pub mod credit_line;
 pub mod database;
 pub mod disbursement;

@@ -14,6 +14,9 @@ pub struct Settings {
     /// Browser origins that may call the API, separated by commas.
     #[arg(long, env, value_delimiter = ',')]
     pub cors_origins: Vec<HeaderValue>,
+    /// How many proxies in front of the server append to `X-Forwarded-For`.
+    #[arg(long, env, default_value_t = 0)]
+    pub trusted_proxy_count: usize,
 }
 
 /// The details that SEC Memorandum Circular 19 s.2019 requires the app to show.

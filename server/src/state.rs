@@ -7,7 +7,8 @@ use sqlx::PgPool;
 
 use crate::{
     domain::calendar::to_business_date, feature::describe_application, gateway::GatewayHandlers,
-    jobs::JobQueue, live::LiveHub, providers::Providers, secrets::Secrets, settings::Settings,
+    health::Metrics, jobs::JobQueue, live::LiveHub, providers::Providers, secrets::Secrets,
+    settings::Settings,
 };
 
 #[derive(Clone)]
@@ -20,6 +21,7 @@ pub struct SharedState {
     pub secrets: Secrets,
     pub jobs: JobQueue,
     pub live: LiveHub,
+    pub(crate) metrics: Metrics,
     pub(crate) gateway_handlers: GatewayHandlers,
 }
 
@@ -33,6 +35,7 @@ impl AppState {
             secrets,
             jobs: JobQueue::new(application.jobs),
             live: LiveHub::default(),
+            metrics: Metrics::default(),
             gateway_handlers: application.gateway_handlers,
         }))
     }

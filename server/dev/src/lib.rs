@@ -3,6 +3,7 @@
 pub mod borrowers;
 pub mod database;
 pub mod fakes;
+pub mod provider_mock;
 pub mod routes;
 pub mod seed;
 pub mod settings;

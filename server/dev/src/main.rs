@@ -8,7 +8,9 @@ use gaan_dev::{
     DevState, database::prepare_database, fakes::Fakes, routes::build_dev_router,
     seed::seed_database, settlement::run_automatic_settlement,
 };
-use gaan_server::{background::start_background_tasks, domain::phone::load_phone_metadata};
+use gaan_server::{
+    background::start_background_tasks, domain::phone::load_phone_metadata, http::serve_router,
+};
 use tokio::net::TcpListener;
 use tokio_util::sync::CancellationToken;
 use tracing_subscriber::EnvFilter;
@@ -46,6 +48,5 @@ async fn main() -> anyhow::Result<()> {
             )
         })?;
     tracing::info!("listening on http://{}", listener.local_addr()?);
-    let service = build_dev_router(&state).into_make_service_with_connect_info::<SocketAddr>();
-    Ok(axum::serve(listener, service).await?)
+    Ok(serve_router(listener, build_dev_router(&state), CancellationToken::new()).await?)
 }

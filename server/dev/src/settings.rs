@@ -16,6 +16,7 @@ pub fn create_settings() -> Settings {
         },
         minimum_cash_term_months: 1,
         cors_origins: Vec::new(),
+        trusted_proxy_count: 0,
     }
 }
 

@@ -1,16 +1,16 @@
-//! Probes for load balancers and the app's connectivity check.
+//! Probes and metrics, for load balancers, monitoring and the app's connectivity check.
 
-use axum::http::StatusCode;
+mod metrics;
+mod routes;
+
+pub use metrics::{Metrics, record_request_metrics};
 use utoipa_axum::routes;
 
 use crate::feature::Feature;
 
 pub fn describe_feature() -> Feature {
-    Feature::default().with_routes(routes!(get_health))
-}
-
-/// Answers while the process is running.
-#[utoipa::path(get, path = "/health", tag = "health", responses((status = OK)))]
-async fn get_health() -> StatusCode {
-    StatusCode::OK
+    Feature::default()
+        .with_routes(routes!(routes::get_health))
+        .with_routes(routes!(routes::get_readiness))
+        .with_routes(routes!(routes::get_metrics))
 }

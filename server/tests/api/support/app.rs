@@ -87,6 +87,10 @@ impl TestApp {
         }
     }
 
+    pub fn get_database_url(&self) -> &str {
+        &self.database.url
+    }
+
     pub fn create_client(&self, token: &str) -> Client {
         self.anonymous.with_token(token)
     }
