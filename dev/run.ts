@@ -1,4 +1,4 @@
-import Metro from 'metro';
+import { runServer } from 'metro';
 import { loadWebConfig } from '../scripts/web/metro.ts';
 import { buildDevServer, startDevServer } from './runner/devServer.ts';
 import { assertPostgresReachable, getDatabaseUrl } from './runner/postgres.ts';
@@ -24,7 +24,7 @@ async function runPreview(): Promise<void> {
 
   const port = Number(process.env.PORT ?? 3000);
   const previewUrl = `http://${PREVIEW_HOST}:${port}`;
-  await Metro.runServer(await loadWebConfig(port), {
+  await runServer(await loadWebConfig(port), {
     host: PREVIEW_HOST,
     unstable_extraMiddleware: [
       createPreviewMiddleware(server.apiUrl, BUNDLE_URL),

@@ -1,6 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import {
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { type ComponentType, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppProviders } from '../src/providers/AppProviders';
@@ -105,4 +110,24 @@ export async function enterPin(pin: string): Promise<void> {
   for (const digit of pin) {
     await user.press(await screen.findByRole('button', { name: digit }));
   }
+}
+
+/** Renders a hook inside the providers; `result.current` is its latest value. */
+export async function renderHookWithProviders<Value>(
+  useValue: () => Value,
+  options?: RenderOptions
+) {
+  const onRender = jest.fn<void, [Value]>();
+  function HookHost() {
+    onRender(useValue());
+    return null;
+  }
+  const rendered = await renderScreen(HookHost, options);
+  await waitFor(() => expect(onRender).toHaveBeenCalled());
+  const result = {
+    get current() {
+      return onRender.mock.lastCall?.[0] as Value;
+    },
+  };
+  return { ...rendered, result };
 }

@@ -1,9 +1,9 @@
-import Metro from 'metro';
+import { loadConfig, runBuild } from 'metro';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
 export function loadWebConfig(port?: number) {
-  return Metro.loadConfig({
+  return loadConfig({
     config: path.resolve('metro.web.config.js'),
     port,
   });
@@ -22,7 +22,7 @@ export async function buildWebBundle({
   shouldMinify,
 }: BundleOptions): Promise<void> {
   await mkdir(path.dirname(outputFile), { recursive: true });
-  await Metro.runBuild(await loadWebConfig(), {
+  await runBuild(await loadWebConfig(), {
     entry: entryFile,
     out: outputFile,
     platform: 'web',

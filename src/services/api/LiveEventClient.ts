@@ -8,7 +8,7 @@ export type LiveTopic = LiveEvent['topic'];
 export const HEARTBEAT_TIMEOUT_MS = 60_000;
 const READY_TIMEOUT_MS = 15_000;
 const MIN_RECONNECT_DELAY_MS = 1_000;
-export const MAX_RECONNECT_DELAY_MS = 30_000;
+const MAX_RECONNECT_DELAY_MS = 30_000;
 
 type SocketServices = Pick<Services, 'config' | 'createSocket'>;
 
