@@ -8,6 +8,7 @@ pub mod routes;
 pub mod seed;
 pub mod settings;
 pub mod settlement;
+pub mod staff;
 mod state;
 
 pub use state::DevState;

@@ -37,6 +37,7 @@ pub fn build_dev_router(state: &DevState) -> Router {
             get(settings::get_settings).post(settings::update_settings),
         )
         .route("/dev/sms", get(messages::list_sms))
+        .route("/dev/staff", post(people::create_staff_member))
         .merge(purchases::build_routes())
         .merge(notifications::build_routes())
         .merge(qr::build_routes())

@@ -6,6 +6,7 @@ use super::Items;
 use crate::{
     DevState,
     borrowers::{BorrowerOptions, TestBorrower, create_approved_borrower},
+    staff::{StaffOptions, TestStaff, create_staff},
 };
 
 #[derive(Serialize, sqlx::FromRow)]
@@ -30,4 +31,11 @@ pub(super) async fn create_borrower(
     Json(options): Json<BorrowerOptions>,
 ) -> ApiResult<Json<TestBorrower>> {
     Ok(Json(create_approved_borrower(&state, options).await?))
+}
+
+pub(super) async fn create_staff_member(
+    State(state): State<DevState>,
+    Json(options): Json<StaffOptions>,
+) -> ApiResult<Json<TestStaff>> {
+    Ok(Json(create_staff(&state, options).await?))
 }
