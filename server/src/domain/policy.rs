@@ -48,6 +48,7 @@ pub const CREDIT_BILL_DUE_DAY: u32 = 15;
 // Payments
 pub const DUE_SOON_DAYS: i64 = 7;
 pub const PAYMENT_LIFETIME: TimeDelta = TimeDelta::hours(24);
+pub const MAX_GATEWAY_PAYMENT: Money = Money::from_pesos(500_000);
 pub const PAYOFF_THRESHOLD_SHARE: Decimal = dec!(0.95);
 pub const COOLING_OFF_DAYS: i64 = 15;
 pub const REPEAT_COOLING_OFF_DAYS: i64 = 3;

@@ -5,5 +5,5 @@ mod loans;
 mod socket;
 
 pub use app::{TestApp, parse_manila_time, parse_money};
-pub use client::Client;
+pub use client::{Client, TestResponse};
 pub use socket::TestSocket;

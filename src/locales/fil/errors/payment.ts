@@ -1,3 +1,11 @@
 import type { paymentErrors as english } from '../../en/errors/payment';
 
-export const paymentErrors: typeof english = {};
+export const paymentErrors: typeof english = {
+  payment_below_minimum: 'Mas mababa iyan sa tinatanggap ng paraang ito.',
+  payment_above_maximum: 'Mas mataas iyan sa tinatanggap ng paraang ito.',
+  cash_in_from_wallet: 'Pumili ng ibang paraan para mag-cash in.',
+  payment_check_limited:
+    'Kaka-check lang namin. Lalabas dito ang bayad mo pagdating nito.',
+  payment_check_failed:
+    'Hindi namin makontak ang payment partner namin. Kung nagbayad ka na, huwag nang magbayad ulit.',
+};
