@@ -17,3 +17,4 @@ export {
   useSignOut,
   useSignOutListener,
 } from './useSession';
+export { useSharing } from './useSharing';

@@ -1,4 +1,5 @@
 export * from './dates';
+export * from './htmlDocument';
 export * from './money';
 export * from './parseAmount';
 export * from './text';
