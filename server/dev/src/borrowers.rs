@@ -1,19 +1,23 @@
 //! Creates an approved borrower without the application form.
 
 use gaan_server::{
+    AppState,
     auth::{Pin, create_session, find_or_create_user, hash_new_pin, store_pin_hash},
     borrower::{BorrowerTransaction, open_credit_account},
-    domain::{money::Money, phone::MobileNumber, pricing::Grade},
+    domain::{identifier::mask_identifier, money::Money, phone::MobileNumber, pricing::Grade},
     http::{ApiError, ApiResult},
     ledger::{Account, EntryKind, JournalEntry},
+    payout_account::{Institution, PayoutAccountInput, insert_payout_account},
 };
 use serde::{Deserialize, Serialize};
+use sqlx::PgConnection;
 use tokio::sync::OnceCell;
 use uuid::Uuid;
 
 use crate::DevState;
 
 pub const TEST_PIN: &str = "246810";
+pub const QUEZON_CITY_CODE: &str = "1381300000";
 
 /// Hashed once, so that creating many borrowers is fast.
 static TEST_PIN_HASH: OnceCell<String> = OnceCell::const_new();
@@ -28,6 +32,8 @@ pub struct BorrowerOptions {
     pub full_name: String,
     /// Random if absent.
     pub phone: Option<String>,
+    /// A PhilSys card number, as 16 digits. Random if absent.
+    pub id_number: Option<String>,
 }
 
 impl Default for BorrowerOptions {
@@ -39,6 +45,7 @@ impl Default for BorrowerOptions {
             grade: Grade::A,
             full_name: "Maria Santos".to_owned(),
             phone: None,
+            id_number: None,
         }
     }
 }
@@ -50,6 +57,8 @@ pub struct TestBorrower {
     pub phone: String,
     pub token: String,
     pub pin: &'static str,
+    pub id_number: String,
+    pub payout_account_id: Uuid,
 }
 
 pub fn generate_phone() -> String {
@@ -58,6 +67,10 @@ pub fn generate_phone() -> String {
         rand::random_range(5..=9),
         rand::random_range(0..10_000_000)
     )
+}
+
+pub fn generate_id_number() -> String {
+    format!("{:016}", rand::random_range(0..10_u64.pow(16)))
 }
 
 pub async fn create_approved_borrower(
@@ -80,6 +93,14 @@ pub async fn create_approved_borrower(
         .execute(&mut *transaction)
         .await?;
     store_pin_hash(&mut *transaction, user_id, pin_hash).await?;
+    let id_number = options.id_number.unwrap_or_else(generate_id_number);
+    insert_profile(&mut transaction, app, user_id, &id_number, options.grade).await?;
+    let ewallet = PayoutAccountInput {
+        institution: Institution::Gcash,
+        account_number: phone.as_str().to_owned(),
+    };
+    let payout_account =
+        insert_payout_account(&mut *transaction, app, user_id, &ewallet.validate()?).await?;
     open_credit_account(
         &mut *transaction,
         user_id,
@@ -105,5 +126,33 @@ pub async fn create_approved_borrower(
         phone: phone.as_str().to_owned(),
         token,
         pin: TEST_PIN,
+        id_number,
+        payout_account_id: payout_account.id,
     })
+}
+
+async fn insert_profile(
+    connection: &mut PgConnection,
+    app: &AppState,
+    user_id: Uuid,
+    id_number: &str,
+    grade: Grade,
+) -> ApiResult<()> {
+    sqlx::query(
+        "INSERT INTO profiles (user_id, locality_code, id_number_encrypted, id_number_hash,
+             id_number_masked, grade, submitted_at, decided_at, birth_date, citizenship, id_type,
+             monthly_income, income_source, employer, latitude, longitude, score_factors, reasons, is_approved)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $7, '1994-03-18', 'filipino', 'philsys',
+             30000, 'employed', 'Liwayway Foods', 14.68, 121.04, '{}', '{}', true)",
+    )
+    .bind(user_id)
+    .bind(QUEZON_CITY_CODE)
+    .bind(app.secrets.encrypt_text(id_number)?)
+    .bind(app.secrets.hash_for_lookup("id_number", id_number))
+    .bind(mask_identifier(id_number))
+    .bind(grade)
+    .bind(app.now())
+    .execute(connection)
+    .await?;
+    Ok(())
 }

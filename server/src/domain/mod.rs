@@ -5,6 +5,7 @@ pub mod calendar;
 pub mod credit_bill;
 pub mod display_name;
 pub mod flexi;
+pub mod identifier;
 pub mod kyc;
 pub mod loan;
 pub mod money;

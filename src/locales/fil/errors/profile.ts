@@ -1,3 +1,9 @@
 import type { profileErrors as english } from '../../en/errors/profile';
 
-export const profileErrors: typeof english = {};
+export const profileErrors: typeof english = {
+  bank_number_invalid: 'May 10 hanggang 16 na digit ang bank account number.',
+  payout_account_duplicate: 'Naidagdag mo na ang account na ito.',
+  payout_accounts_full:
+    'Hanggang 5 account lang ang puwede. Magtanggal muna ng isa.',
+  payout_account_last: 'Magdagdag muna ng ibang account bago ito tanggalin.',
+};
