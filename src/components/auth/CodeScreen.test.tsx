@@ -38,7 +38,7 @@ test('signs in as soon as the sixth digit arrives', async () => {
   ]);
 });
 
-test('shows why a code was refused', async () => {
+test('empties the field and says why a code was refused', async () => {
   await renderCode(
     createTestServer().refuse('post', '/auth/verify', 'code_incorrect')
   );
@@ -46,6 +46,7 @@ test('shows why a code was refused', async () => {
   await enterCode('000000');
 
   expect(await screen.findByText(en.errors.code_incorrect)).toBeVisible();
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
 });
 
 test('asks for the remaining digits instead of sending a short code', async () => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage, useOfflineReason } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
+import { hasErrorCode } from '../../services/api';
 import { formatPhone } from '../../utils';
 import { Button, CodeField, IconTile, Screen, Stack, Text } from '../common';
 import { ResendCode } from './components/ResendCode';
@@ -20,14 +21,24 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
   const [isIncomplete, setIsIncomplete] = useState(false);
   const serverError = signIn.isError ? getErrorMessage(signIn.error) : null;
 
+  const submitCode = (value: string) =>
+    signIn.mutate(value, {
+      onError: (error) => {
+        // A full field would ignore the next typed or autofilled code.
+        if (hasErrorCode(error, 'code_incorrect', 'code_expired')) {
+          setCode('');
+        }
+      },
+    });
+
   const handleChange = (value: string) => {
-    if (signIn.isPending || value === code) {
+    if (signIn.isPending || (value === code && value !== '')) {
       return;
     }
     setCode(value);
     setIsIncomplete(false);
     if (value.length === CODE_LENGTH) {
-      signIn.mutate(value);
+      submitCode(value);
     } else {
       signIn.reset();
     }
@@ -37,7 +48,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
     if (code.length < CODE_LENGTH) {
       setIsIncomplete(true);
     } else if (!signIn.isPending) {
-      signIn.mutate(code);
+      submitCode(code);
     }
   };
 
