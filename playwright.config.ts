@@ -5,7 +5,7 @@ import path from 'node:path';
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const directories = String(process.env.PATH).split(path.delimiter);
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??
     CHROMIUM_NAMES.flatMap((name) =>

@@ -105,11 +105,9 @@ export function createTestServices(server: TestServer) {
   const views: Services['views'] = {
     Gradient: ({ style, children }) => <View style={style}>{children}</View>,
     DatePicker: (props) =>
-      props.isVisible ? (
-        <View testID="date-picker" {...(props as object)} />
-      ) : null,
+      props.isVisible ? <View testID="date-picker" {...props} /> : null,
     PhotoCamera: TestPhotoCamera,
-    QrScanner: (props) => <View testID="qr-scanner" {...(props as object)} />,
+    QrScanner: (props) => <View testID="qr-scanner" {...props} />,
   };
   return {
     ...jest.mocked(devices),

@@ -9,18 +9,26 @@ const VARIABLES = { body: { phone: '09171234567' } };
 
 test('retries from the same screen with the same Idempotency-Key', async () => {
   const server = createTestServer().refuse('post', PATH, 'internal_error', 500);
-  const { result } = await renderHookWithProviders(() => useMoneyMutation(PATH), { server });
-  const send = () => act(() => expect(result.current.mutateAsync(VARIABLES)).rejects.toThrow());
+  const { result } = await renderHookWithProviders(
+    () => useMoneyMutation(PATH),
+    { server }
+  );
+  const send = () =>
+    act(() => expect(result.current.mutateAsync(VARIABLES)).rejects.toThrow());
 
   await send();
   await send();
 
-  const keys = server.getRequests('post', PATH).map(({ headers }) => headers.get('Idempotency-Key'));
+  const keys = server
+    .getRequests('post', PATH)
+    .map(({ headers }) => headers.get('Idempotency-Key'));
   expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
 test('refetches account queries after a success', async () => {
-  const { result, server } = await renderHookWithProviders(() => useMoneyMutation(PATH));
+  const { result, server } = await renderHookWithProviders(() =>
+    useMoneyMutation(PATH)
+  );
 
   const response = await act(() => result.current.mutateAsync(VARIABLES));
 

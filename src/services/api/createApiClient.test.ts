@@ -1,7 +1,8 @@
 import { createTestServer } from '../../../test/server';
 import { createUser } from '../../../test/server/fixtures/auth';
-import { createTestServices } from '../../../test/services';
+import { createTestServices, TEST_PHOTO } from '../../../test/services';
 import { createApiClient, REQUEST_TIMEOUT_MS, unwrap } from './createApiClient';
+import { encodeMultipart } from './encodeMultipart';
 
 function createClient(server = createTestServer(), fetch = server.fetch) {
   const options = {
@@ -88,4 +89,22 @@ test('does not blame the server for a cancelled request', async () => {
 
   await expect(call).rejects.toThrow('Aborted');
   expect(onServerFailure).not.toHaveBeenCalled();
+});
+
+test('sends a multipart body without the JSON content type', async () => {
+  const { api, server } = createClient();
+  const { photos } = createTestServices(server);
+
+  await api.POST(
+    '/auth/code',
+    await encodeMultipart(photos, { file: TEST_PHOTO })
+  );
+
+  const [request] = server.getRequests('post', '/auth/code');
+  expect(request?.headers.get('Content-Type')).not.toBe('application/json');
+  expect(photos.appendToForm).toHaveBeenCalledWith(
+    expect.any(FormData),
+    'file',
+    TEST_PHOTO
+  );
 });

@@ -1,6 +1,15 @@
-import { Controller, useForm, useFormState, type FieldError } from 'react-hook-form';
+import {
+  Controller,
+  useForm,
+  useFormState,
+  type FieldError,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage, useFormErrorHandler, useOfflineReason } from '../../../hooks';
+import {
+  useErrorMessage,
+  useFormErrorHandler,
+  useOfflineReason,
+} from '../../../hooks';
 import { Button, Notice, Stack, TextField } from '../../common';
 import { useSendCodeMutation } from '../hooks/useSendCodeMutation';
 import type { AuthParamList } from '../routes';
@@ -22,7 +31,9 @@ export function PhoneForm({ onCodeSent }: PhoneFormProps) {
 
   // Translated on render, since the language can change on this screen.
   const describeError = ({ type }: FieldError) =>
-    type === 'required' ? t('auth.welcome.phoneRequired') : getErrorMessage(type);
+    type === 'required'
+      ? t('auth.welcome.phoneRequired')
+      : getErrorMessage(type);
 
   const handleSubmit = () => {
     if (!sendCode.isPending) {
