@@ -5,7 +5,9 @@ import { assertPostgresReachable, getDatabaseUrl } from './runner/postgres.ts';
 import { createPreviewMiddleware } from './runner/previewFiles.ts';
 
 const PREVIEW_HOST = '127.0.0.1';
-const BUNDLE_URL = '/dev/index.bundle?platform=web&dev=true&lazy=false';
+// With dev=true, Expo starts a reload client that needs its own CLI's server
+// and crashes plain Metro.
+const BUNDLE_URL = '/dev/index.bundle?platform=web&dev=false&minify=false';
 
 async function runPreview(): Promise<void> {
   const databaseUrl = getDatabaseUrl();
