@@ -83,6 +83,7 @@ pub(crate) fn describe_application() -> Feature {
         crate::purchase::describe_feature(),
         crate::quote::describe_feature(),
         crate::rewards::describe_feature(),
+        crate::servicing::describe_feature(),
         crate::store::describe_feature(),
         crate::wallet::describe_feature(),
     ];

@@ -36,6 +36,7 @@ pub mod quote;
 pub mod rate_limit;
 pub mod rewards;
 pub mod secrets;
+pub mod servicing;
 pub mod settings;
 mod state;
 pub mod store;

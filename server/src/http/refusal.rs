@@ -1,14 +1,14 @@
 use chrono::{DateTime, Utc};
-use serde::Serialize;
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::{ApiError, error::ErrorCodeName};
 
 /// The error that an action would get, so that the app can explain it beforehand.
-#[derive(Serialize, ToSchema)]
+#[derive(Serialize, Deserialize, ToSchema)]
 pub struct Refusal {
     #[schema(value_type = ErrorCodeName)]
-    pub code: &'static str,
+    pub code: String,
     /// When the refusal ends, if it ends by itself.
     pub until: Option<DateTime<Utc>>,
 }
@@ -16,7 +16,7 @@ pub struct Refusal {
 impl From<ApiError> for Refusal {
     fn from(error: ApiError) -> Self {
         Self {
-            code: error.code.code,
+            code: error.code.code.to_owned(),
             until: error.retry_at,
         }
     }

@@ -1,8 +1,10 @@
 //! A job queue in PostgreSQL, shared by any number of replicas.
 
+mod batch;
 mod queue;
 mod worker;
 
+pub use batch::run_batch;
 use chrono::{DateTime, Utc};
 pub(crate) use queue::JobDefinition;
 pub use queue::{JobQueue, enqueue_job, run_due_jobs, schedule_recurring_jobs};

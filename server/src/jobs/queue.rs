@@ -167,9 +167,14 @@ async fn run_job(state: &AppState, kind: &str, payload: Value) -> anyhow::Result
         .definitions
         .get(kind)
         .with_context(|| format!("job kind {kind} is not registered"))?;
-    let outcome = AssertUnwindSafe((definition.runner)(state, payload))
-        .catch_unwind()
-        .await;
+    catch_panic(kind, (definition.runner)(state, payload)).await
+}
+
+pub(super) async fn catch_panic(
+    kind: &str,
+    run: impl Future<Output = anyhow::Result<JobOutcome>>,
+) -> anyhow::Result<JobOutcome> {
+    let outcome = AssertUnwindSafe(run).catch_unwind().await;
     outcome.unwrap_or_else(|_| Err(anyhow!("job of kind {kind} panicked")))
 }
 

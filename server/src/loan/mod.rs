@@ -1,5 +1,6 @@
 //! Loans in the database: opening, repaying, cancelling and reading them.
 
+mod certificate;
 pub mod errors;
 mod lifecycle;
 mod queries;
@@ -20,5 +21,7 @@ use crate::feature::Feature;
 pub fn describe_feature() -> Feature {
     Feature::default()
         .with_error_codes(errors::ERROR_CODES)
+        .with_routes(routes!(routes::list_loans))
         .with_routes(routes!(routes::get_loan))
+        .with_routes(routes!(routes::get_certificate))
 }

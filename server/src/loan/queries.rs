@@ -32,6 +32,26 @@ pub async fn load_loans(
     .await
 }
 
+/// Newest first.
+pub(super) async fn list_loan_ids(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+    is_active: bool,
+    before_id: Option<Uuid>,
+    row_limit: i64,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT id FROM loans WHERE user_id = $1 AND (state = 'active') = $2 AND id < $3
+         ORDER BY id DESC LIMIT $4",
+        user_id,
+        is_active,
+        before_id.unwrap_or(Uuid::max()),
+        row_limit,
+    )
+    .fetch_all(executor)
+    .await
+}
+
 /// Another borrower's loan is not found.
 pub async fn load_loan(
     executor: impl PgExecutor<'_>,

@@ -13,7 +13,8 @@ use crate::{
         money::Money,
         rate::Rate,
     },
-    http::ApiResult,
+    flexi,
+    http::{ApiResult, Refusal},
 };
 
 #[derive(Serialize, Deserialize, ToSchema)]
@@ -49,6 +50,8 @@ pub struct LoanResponse {
     /// Present while `payoffAmount` is the cooling-off figure.
     pub cooling_off_last_date: Option<NaiveDate>,
     pub is_cooled_off: bool,
+    /// Why Flexi is unavailable.
+    pub flexi_block: Option<Refusal>,
     pub installments: Vec<InstallmentResponse>,
 }
 
@@ -79,7 +82,8 @@ pub async fn load_loan_responses(
     let loans = load_loans(&mut *connection, user_id, loan_ids).await?;
     let details = sqlx::query_as!(
         LoanDetails,
-        r#"SELECT stores.name AS "store_name?", stores.category AS "store_category?", last_cooling_off_date
+        r#"SELECT stores.name AS "store_name?", stores.category AS "store_category?", last_cooling_off_date,
+               (SELECT max(created_at) FROM flexi_changes WHERE loan_id = loans.id) AS last_flexi_at
            FROM loans JOIN credit_accounts USING (user_id) LEFT JOIN stores ON stores.id = store_id
            WHERE loans.id = ANY($2) AND user_id = $1 ORDER BY loans.id DESC"#,
         user_id,
@@ -110,6 +114,7 @@ struct LoanDetails {
     store_name: Option<String>,
     store_category: Option<String>,
     last_cooling_off_date: Option<NaiveDate>,
+    last_flexi_at: Option<DateTime<Utc>>,
 }
 
 fn build_response(loan: &Loan, details: LoanDetails, today: NaiveDate) -> LoanResponse {
@@ -155,6 +160,9 @@ fn build_response(loan: &Loan, details: LoanDetails, today: NaiveDate) -> LoanRe
         payoff_savings: payoff.savings,
         cooling_off_last_date: payoff.cooling_off_last_date,
         is_cooled_off: loan.is_cooled_off,
+        flexi_block: flexi::check_availability(loan, details.last_flexi_at, today)
+            .err()
+            .map(Refusal::from),
         installments: loan.installments.iter().map(build_installment).collect(),
     }
 }

@@ -6,6 +6,7 @@ use validator::Validate;
 
 use super::{
     queries::{self, NotificationResponse},
+    reminders::{Reminder, list_upcoming_reminders},
     text::NotificationLanguage,
 };
 use crate::{
@@ -24,6 +25,11 @@ pub struct NotificationLanguageQuery {
 #[derive(Serialize, ToSchema)]
 pub struct UndeliveredNotifications {
     items: Vec<NotificationResponse>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct UpcomingReminders {
+    items: Vec<Reminder>,
 }
 
 #[derive(Deserialize, ToSchema, Validate)]
@@ -98,4 +104,17 @@ pub async fn mark_notifications_read(
     };
     queries::store_read_marks(&state.pool, user_id, first_id..=body.id, state.now()).await?;
     Ok(StatusCode::NO_CONTENT)
+}
+
+/// Returns the coming reminders, earliest first, for the phone to schedule. Empty if push is off.
+#[utoipa::path(get, path = "/reminders", tag = "notifications", security(("borrower" = [])),
+    params(NotificationLanguageQuery),
+    responses((status = OK, body = UpcomingReminders)))]
+pub async fn list_reminders(
+    Borrower { user_id, .. }: Borrower,
+    State(state): State<AppState>,
+    Query(query): Query<NotificationLanguageQuery>,
+) -> ApiResult<Json<UpcomingReminders>> {
+    let items = list_upcoming_reminders(&state, user_id, query.language).await?;
+    Ok(Json(UpcomingReminders { items }))
 }
