@@ -5,7 +5,7 @@ use std::net::SocketAddr;
 use anyhow::Context;
 use clap::Parser;
 use gaan_dev::{
-    DevState, database::prepare_database, fakes::Fakes, routes::build_dev_router,
+    DevState, cashier::run_fake_cashier, database::prepare_database, fakes::Fakes, routes::build_dev_router,
     seed::seed_database, settlement::run_automatic_settlement,
 };
 use gaan_server::{
@@ -38,6 +38,7 @@ async fn main() -> anyhow::Result<()> {
     seed_database(&state).await.context("seeding failed")?;
     start_background_tasks(&state.app, &CancellationToken::new()).await?;
     tokio::spawn(run_automatic_settlement(state.clone()));
+    tokio::spawn(run_fake_cashier(state.clone()));
 
     let listener = TcpListener::bind(arguments.listen_address)
         .await

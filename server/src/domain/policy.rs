@@ -41,6 +41,10 @@ pub const STORE_REQUEST_LIFETIME: TimeDelta = TimeDelta::minutes(30);
 pub const HANDOVER_DEADLINE: TimeDelta = TimeDelta::days(7);
 pub const STORE_RETURN_DAYS: i64 = 30;
 
+// Disbursements
+/// InstaPay's limit.
+pub const MAX_INSTANT_TRANSFER: Money = Money::from_pesos(50_000);
+
 // Credit line
 pub const MAX_CREDIT_PURCHASE: Money = Money::from_pesos(50_000);
 pub const CREDIT_BILL_DUE_DAY: u32 = 15;
