@@ -20,7 +20,7 @@ pub struct Settings {
 }
 
 /// The details that SEC Memorandum Circular 19 s.2019 requires the app to show.
-#[derive(Clone, clap::Args, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Debug, clap::Args, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Lender {
     #[arg(long, env = "LENDER_CORPORATE_NAME")]

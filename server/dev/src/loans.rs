@@ -68,7 +68,11 @@ fn build_cash_request(pesos: u32, term_months: u32) -> anyhow::Result<QuoteReque
     })
 }
 
-async fn open_quoted_loan(state: &DevState, user_id: Uuid, request: QuoteRequest) -> anyhow::Result<Uuid> {
+async fn open_quoted_loan(
+    state: &DevState,
+    user_id: Uuid,
+    request: QuoteRequest,
+) -> anyhow::Result<Uuid> {
     let quote = create_quote(&state.app, user_id, request).await?;
     let mut transaction = BorrowerTransaction::begin(&state.app, user_id).await?;
     let loan = accept_quote(&mut transaction, quote.id, None).await?;

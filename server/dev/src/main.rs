@@ -5,8 +5,8 @@ use std::net::SocketAddr;
 use anyhow::Context;
 use clap::Parser;
 use gaan_dev::{
-    DevState, cashier::run_fake_cashier, database::prepare_database, fakes::Fakes, routes::build_dev_router,
-    seed::seed_database, settlement::run_automatic_settlement,
+    DevState, cashier::run_fake_cashier, database::prepare_database, fakes::Fakes,
+    routes::build_dev_router, seed::seed_database, settlement::run_automatic_settlement,
 };
 use gaan_server::{
     background::start_background_tasks, domain::phone::load_phone_metadata, http::serve_router,

@@ -42,7 +42,12 @@ pub(super) async fn apply_disbursement_update(
 /// Events arrive out of order, so only a lookup decides that money was not sent. With any other
 /// answer, the disbursement's job goes on asking.
 async fn confirm_failure(state: &AppState, disbursement: &Disbursement) -> ApiResult<()> {
-    match state.providers.gateway.find_transaction(disbursement.id).await {
+    match state
+        .providers
+        .gateway
+        .find_transaction(disbursement.id)
+        .await
+    {
         Ok(Some(found)) if found.status == TransactionStatus::Failed => {
             record_failure(state, disbursement, Some(&found.provider_ref)).await
         }
@@ -60,7 +65,14 @@ pub(super) async fn record_failure(
         return Ok(());
     }
     let (status, now) = (DisbursementStatus::Failed, transaction.now);
-    mark_completed(transaction.connection(), disbursement.id, status, provider_ref, now).await?;
+    mark_completed(
+        transaction.connection(),
+        disbursement.id,
+        status,
+        provider_ref,
+        now,
+    )
+    .await?;
     match (disbursement.kind, disbursement.loan_id) {
         (DisbursementKind::Store, Some(loan_id)) => {
             if !has_sent_disbursement(transaction.connection(), loan_id).await? {
@@ -70,12 +82,26 @@ pub(super) async fn record_failure(
         (_, Some(loan_id)) => {
             let mut loan = load_locked_loan(&mut transaction, loan_id).await?;
             cancel_loan(&mut transaction, &mut loan).await?;
-            notify_borrower(&mut transaction, disbursement, NotificationKind::DisbursementFailed).await?;
+            notify_borrower(
+                &mut transaction,
+                disbursement,
+                NotificationKind::DisbursementFailed,
+            )
+            .await?;
         }
         (_, None) => {
             let entry = build_entry(EntryKind::WithdrawalReversal, disbursement);
-            transaction.record_entry(&entry.post(Account::Payables, Account::Wallet, disbursement.amount));
-            notify_borrower(&mut transaction, disbursement, NotificationKind::WithdrawalFailed).await?;
+            transaction.record_entry(&entry.post(
+                Account::Payables,
+                Account::Wallet,
+                disbursement.amount,
+            ));
+            notify_borrower(
+                &mut transaction,
+                disbursement,
+                NotificationKind::WithdrawalFailed,
+            )
+            .await?;
         }
     }
     transaction.commit().await
@@ -92,7 +118,11 @@ async fn record_success(
         Some(status) => status == DisbursementStatus::Failed,
     };
     let (id, now) = (disbursement.id, transaction.now);
-    let sent_at = update.paid_at.unwrap_or(now).max(disbursement.created_at).min(now);
+    let sent_at = update
+        .paid_at
+        .unwrap_or(now)
+        .max(disbursement.created_at)
+        .min(now);
     let (status, provider_ref) = (DisbursementStatus::Sent, Some(update.provider_ref.as_str()));
     mark_completed(transaction.connection(), id, status, provider_ref, sent_at).await?;
     if update.amount != disbursement.amount {
@@ -108,13 +138,23 @@ async fn record_success(
         }
         (_, Some(loan_id)) => {
             open_repayment(&mut transaction, loan_id, sent_at).await?;
-            notify_borrower(&mut transaction, disbursement, NotificationKind::DisbursementSent).await?;
+            notify_borrower(
+                &mut transaction,
+                disbursement,
+                NotificationKind::DisbursementSent,
+            )
+            .await?;
         }
         (_, None) => {
             if had_failed {
                 recover_refunded_withdrawal(&mut transaction, disbursement).await?;
             }
-            notify_borrower(&mut transaction, disbursement, NotificationKind::WithdrawalSent).await?;
+            notify_borrower(
+                &mut transaction,
+                disbursement,
+                NotificationKind::WithdrawalSent,
+            )
+            .await?;
         }
     }
     transaction.commit().await
@@ -145,7 +185,13 @@ async fn recover_refunded_withdrawal(
     let entry = build_entry(EntryKind::Withdrawal, disbursement);
     transaction.record_entry(&entry.post(Account::Wallet, Account::Payables, from_wallet));
     if shortfall.is_positive() {
-        add_to_current_bill(transaction, shortfall, EntryKind::Withdrawal, disbursement.id).await?;
+        add_to_current_bill(
+            transaction,
+            shortfall,
+            EntryKind::Withdrawal,
+            disbursement.id,
+        )
+        .await?;
     }
     Ok(())
 }

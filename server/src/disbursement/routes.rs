@@ -25,7 +25,9 @@ pub async fn get_loan_disbursement(
     State(state): State<AppState>,
     Path(loan_id): Path<Uuid>,
 ) -> ApiResult<Json<DisbursementResponse>> {
-    Ok(Json(load_cash_loan_response(&state.pool, borrower.user_id, loan_id).await?))
+    Ok(Json(
+        load_cash_loan_response(&state.pool, borrower.user_id, loan_id).await?,
+    ))
 }
 
 #[derive(Serialize, Deserialize, ToSchema)]
@@ -58,7 +60,10 @@ async fn withdraw_unless_held(
     transaction: &mut BorrowerTransaction,
     body: &WithdrawalRequest,
 ) -> ApiResult<DisbursementResponse> {
-    transaction.load_summary().await?.check_security_hold(transaction.now)?;
+    transaction
+        .load_summary()
+        .await?
+        .check_security_hold(transaction.now)?;
     start_withdrawal(transaction, body.payout_account_id, body.amount.get()).await
 }
 
@@ -71,5 +76,7 @@ pub async fn get_withdrawal(
     State(state): State<AppState>,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<DisbursementResponse>> {
-    Ok(Json(load_withdrawal_response(&state.pool, borrower.user_id, id).await?))
+    Ok(Json(
+        load_withdrawal_response(&state.pool, borrower.user_id, id).await?,
+    ))
 }

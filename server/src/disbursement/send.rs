@@ -49,7 +49,10 @@ impl Job for SendDisbursement {
     }
 }
 
-async fn find_sending_disbursement(state: &AppState, id: Uuid) -> sqlx::Result<Option<Disbursement>> {
+async fn find_sending_disbursement(
+    state: &AppState,
+    id: Uuid,
+) -> sqlx::Result<Option<Disbursement>> {
     let disbursement = find_disbursement(&state.pool, id).await?;
     Ok(disbursement.filter(|disbursement| disbursement.status == DisbursementStatus::Sending))
 }
@@ -102,7 +105,9 @@ async fn build_request(
     Ok(DisbursementRequest {
         reference,
         institution: store.payout_institution,
-        account_number: state.secrets.decrypt_text(&store.payout_account_number_encrypted)?,
+        account_number: state
+            .secrets
+            .decrypt_text(&store.payout_account_number_encrypted)?,
         account_name: store.payout_account_name,
         amount,
     })

@@ -28,7 +28,11 @@ pub async fn start_cash_disbursement(
     let disbursement = Disbursement {
         loan_id: Some(loan.id),
         payout_account_id: Some(resolve_account_id(transaction, payout_account_id).await?),
-        ..build_disbursement(transaction, DisbursementKind::CashLoan, loan.get_net_proceeds())
+        ..build_disbursement(
+            transaction,
+            DisbursementKind::CashLoan,
+            loan.get_net_proceeds(),
+        )
     };
     Ok(enqueue_disbursement(transaction, &disbursement, TimeDelta::zero()).await?)
 }
@@ -39,7 +43,11 @@ pub async fn start_store_disbursement(
 ) -> sqlx::Result<()> {
     let disbursement = Disbursement {
         loan_id: Some(loan.id),
-        ..build_disbursement(transaction, DisbursementKind::Store, loan.get_net_proceeds())
+        ..build_disbursement(
+            transaction,
+            DisbursementKind::Store,
+            loan.get_net_proceeds(),
+        )
     };
     enqueue_disbursement(transaction, &disbursement, TimeDelta::zero()).await
 }
@@ -58,7 +66,12 @@ pub async fn start_withdrawal(
     let entry = JournalEntry::new(EntryKind::Withdrawal).with_reference(disbursement.id);
     transaction.record_entry(&entry.post(Account::Wallet, Account::Payables, amount));
     enqueue_disbursement(transaction, &disbursement, TimeDelta::zero()).await?;
-    load_withdrawal_response(transaction.connection(), disbursement.user_id, disbursement.id).await
+    load_withdrawal_response(
+        transaction.connection(),
+        disbursement.user_id,
+        disbursement.id,
+    )
+    .await
 }
 
 /// The retry has a new reference, because the gateway replays the failure for the old one.
@@ -72,7 +85,12 @@ pub(super) async fn retry_store_disbursement(
         ..build_disbursement(transaction, DisbursementKind::Store, failed.amount)
     };
     let doubling_count = (failed.attempt_number - 1).min(MAX_STORE_RETRY_DOUBLINGS);
-    enqueue_disbursement(transaction, &retry, FIRST_STORE_RETRY_DELAY * (1 << doubling_count)).await
+    enqueue_disbursement(
+        transaction,
+        &retry,
+        FIRST_STORE_RETRY_DELAY * (1 << doubling_count),
+    )
+    .await
 }
 
 async fn resolve_account_id(
@@ -109,6 +127,8 @@ async fn enqueue_disbursement(
     delay: TimeDelta,
 ) -> sqlx::Result<()> {
     insert_disbursement(transaction.connection(), disbursement).await?;
-    let job = SendDisbursement { disbursement_id: disbursement.id };
+    let job = SendDisbursement {
+        disbursement_id: disbursement.id,
+    };
     transaction.enqueue_job(job, transaction.now + delay).await
 }

@@ -18,7 +18,9 @@ pub async fn get_loan_purchase(
     State(state): State<AppState>,
     Path(loan_id): Path<Uuid>,
 ) -> ApiResult<Json<Purchase>> {
-    Ok(Json(load_purchase(&state.pool, borrower.user_id, loan_id).await?))
+    Ok(Json(
+        load_purchase(&state.pool, borrower.user_id, loan_id).await?,
+    ))
 }
 
 /// Cancels a purchase before its handover, which frees the limit.

@@ -31,13 +31,26 @@ pub async fn open_purchase(
 ) -> sqlx::Result<()> {
     let (user_id, now) = (transaction.user_id, transaction.now);
     let expires_at = now + HANDOVER_DEADLINE;
-    insert_purchase(transaction.connection(), user_id, loan, expires_at, is_redeemed.then_some(now)).await?;
-    let job = ExpirePurchase { user_id, loan_id: loan.id };
+    insert_purchase(
+        transaction.connection(),
+        user_id,
+        loan,
+        expires_at,
+        is_redeemed.then_some(now),
+    )
+    .await?;
+    let job = ExpirePurchase {
+        user_id,
+        loan_id: loan.id,
+    };
     transaction.enqueue_job(job, expires_at).await
 }
 
 /// Opens repayment and sends the store its net proceeds.
-pub async fn hand_over_purchase(transaction: &mut BorrowerTransaction, loan_id: Uuid) -> ApiResult<()> {
+pub async fn hand_over_purchase(
+    transaction: &mut BorrowerTransaction,
+    loan_id: Uuid,
+) -> ApiResult<()> {
     let purchase = load_uncancelled_purchase(transaction, loan_id).await?;
     check_not_handed_over(&purchase)?;
     if transaction.now >= purchase.expires_at {
@@ -63,16 +76,23 @@ pub async fn cancel_purchase(
 }
 
 /// Records a full return, even of a closed loan. Returns what went to the wallet.
-pub async fn return_purchase(transaction: &mut BorrowerTransaction, loan_id: Uuid) -> ApiResult<Money> {
+pub async fn return_purchase(
+    transaction: &mut BorrowerTransaction,
+    loan_id: Uuid,
+) -> ApiResult<Money> {
     let purchase = load_uncancelled_purchase(transaction, loan_id).await?;
-    let handover_date = purchase.handed_over_at.map(to_business_date).ok_or_else(|| {
-        PURCHASE_NOT_HANDED_OVER.with_detail(format!("purchase {loan_id} has no handover"))
-    })?;
+    let handover_date = purchase
+        .handed_over_at
+        .map(to_business_date)
+        .ok_or_else(|| {
+            PURCHASE_NOT_HANDED_OVER.with_detail(format!("purchase {loan_id} has no handover"))
+        })?;
     if count_days(handover_date, transaction.today()) > STORE_RETURN_DAYS {
         let detail = format!("handover on {handover_date} is over {STORE_RETURN_DAYS} days ago");
         return Err(PURCHASE_RETURN_CLOSED.with_detail(detail));
     }
-    let wallet_refund = record_cancellation(transaction, loan_id, CancellationReason::Returned).await?;
+    let wallet_refund =
+        record_cancellation(transaction, loan_id, CancellationReason::Returned).await?;
     announce_change(transaction, &purchase, NotificationKind::PurchaseReturned).await?;
     Ok(wallet_refund)
 }
@@ -84,16 +104,19 @@ async fn load_uncancelled_purchase(
     let user_id = transaction.user_id;
     let purchase = load_purchase(transaction.connection(), user_id, loan_id).await?;
     match purchase.cancellation_reason {
-        Some(reason) => Err(PURCHASE_CANCELLED
-            .with_detail(format!("purchase {loan_id} has cancellationReason {reason:?}"))),
+        Some(reason) => Err(PURCHASE_CANCELLED.with_detail(format!(
+            "purchase {loan_id} has cancellationReason {reason:?}"
+        ))),
         None => Ok(purchase),
     }
 }
 
 fn check_not_handed_over(purchase: &Purchase) -> ApiResult<()> {
     match purchase.handed_over_at {
-        Some(time) => Err(PURCHASE_HANDED_OVER
-            .with_detail(format!("purchase {} was handed over at {time}", purchase.loan_id))),
+        Some(time) => Err(PURCHASE_HANDED_OVER.with_detail(format!(
+            "purchase {} was handed over at {time}",
+            purchase.loan_id
+        ))),
         None => Ok(()),
     }
 }
@@ -115,7 +138,13 @@ async fn announce_change(
     kind: NotificationKind,
 ) -> ApiResult<()> {
     let loan_id = purchase.loan_id;
-    transaction.publish_after_commit(Audience::Store(purchase.store_id), Topic::Sale, Some(loan_id));
-    let notification = Notification::new(kind).for_loan(loan_id).with_amount(purchase.price);
+    transaction.publish_after_commit(
+        Audience::Store(purchase.store_id),
+        Topic::Sale,
+        Some(loan_id),
+    );
+    let notification = Notification::new(kind)
+        .for_loan(loan_id)
+        .with_amount(purchase.price);
     Ok(create_notification(transaction, notification).await?)
 }

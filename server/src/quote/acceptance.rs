@@ -33,8 +33,17 @@ pub async fn accept_quote(
 ) -> ApiResult<LoanResponse> {
     let (user_id, now, today) = (transaction.user_id, transaction.now, transaction.today());
     let quote = load_open_quote(transaction, quote_id).await?;
-    let Disclosure { product, quote_date, item_name, pricing, .. } = quote.disclosure.0;
-    transaction.load_summary().await?.check_can_borrow(pricing.principal, now)?;
+    let Disclosure {
+        product,
+        quote_date,
+        item_name,
+        pricing,
+        ..
+    } = quote.disclosure.0;
+    transaction
+        .load_summary()
+        .await?
+        .check_can_borrow(pricing.principal, now)?;
 
     let loan = Loan {
         store_id: quote.store_id,
@@ -42,11 +51,17 @@ pub async fn accept_quote(
         ..Loan::from_pricing(Uuid::now_v7(), product.into(), &pricing, quote_date, now)
     };
     open_loan(transaction, &loan).await?;
-    sqlx::query!("UPDATE quotes SET loan_id = $2 WHERE id = $1", quote_id, loan.id)
-        .execute(transaction.connection())
-        .await?;
+    sqlx::query!(
+        "UPDATE quotes SET loan_id = $2 WHERE id = $1",
+        quote_id,
+        loan.id
+    )
+    .execute(transaction.connection())
+    .await?;
     match product {
-        QuoteProduct::Cash => start_cash_disbursement(transaction, &loan, payout_account_id).await?,
+        QuoteProduct::Cash => {
+            start_cash_disbursement(transaction, &loan, payout_account_id).await?
+        }
         QuoteProduct::Installment => {
             open_purchase(transaction, &loan, quote.store_request_id.is_some()).await?;
         }
@@ -57,7 +72,10 @@ pub async fn accept_quote(
     load_loan_response(transaction.connection(), user_id, loan.id, today).await
 }
 
-async fn load_open_quote(transaction: &mut BorrowerTransaction, quote_id: Uuid) -> ApiResult<StoredQuote> {
+async fn load_open_quote(
+    transaction: &mut BorrowerTransaction,
+    quote_id: Uuid,
+) -> ApiResult<StoredQuote> {
     let quote = sqlx::query_as!(
         StoredQuote,
         r#"SELECT store_id, store_request_id, disclosure AS "disclosure: _", expires_at, loan_id

@@ -51,7 +51,11 @@ pub struct Quote {
 }
 
 /// Holds the price, but none of the limit.
-pub async fn create_quote(state: &AppState, user_id: Uuid, request: QuoteRequest) -> ApiResult<Quote> {
+pub async fn create_quote(
+    state: &AppState,
+    user_id: Uuid,
+    request: QuoteRequest,
+) -> ApiResult<Quote> {
     let expected_rate = request.expected_monthly_rate;
     if let Some(rate) = expected_rate.filter(|&rate| rate > MAX_MONTHLY_RATE) {
         let detail = format!("expectedMonthlyRate {rate} exceeds {MAX_MONTHLY_RATE}");
@@ -68,7 +72,10 @@ pub async fn create_quote(state: &AppState, user_id: Uuid, request: QuoteRequest
     let now = state.now();
     offer.borrower.check_can_borrow(offer.principal, now)?;
     if let Some(rate) = expected_rate.filter(|&rate| rate != pricing.monthly_rate) {
-        let detail = format!("expectedMonthlyRate {rate} differs from {}", pricing.monthly_rate);
+        let detail = format!(
+            "expectedMonthlyRate {rate} differs from {}",
+            pricing.monthly_rate
+        );
         return Err(RATE_CHANGED.with_detail(detail));
     }
 

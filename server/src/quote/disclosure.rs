@@ -18,7 +18,7 @@ use crate::{
     settings::Lender,
 };
 
-#[derive(Serialize, Deserialize, ToSchema)]
+#[derive(Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Disclosure {
     pub product: QuoteProduct,
@@ -33,7 +33,7 @@ pub struct Disclosure {
     pub schedule: Vec<ScheduleRow>,
 }
 
-#[derive(Serialize, Deserialize, ToSchema)]
+#[derive(Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 #[schema(as = DisclosureRow)]
 pub struct ScheduleRow {
@@ -58,7 +58,10 @@ pub(super) fn build_schedule_rows(pricing: &Pricing, quote_date: NaiveDate) -> V
             balance,
         }
     };
-    build_schedule(pricing, quote_date).into_iter().map(build_row).collect()
+    build_schedule(pricing, quote_date)
+        .into_iter()
+        .map(build_row)
+        .collect()
 }
 
 #[derive(Serialize, ToSchema)]

@@ -64,7 +64,11 @@ pub(super) struct Offer {
 }
 
 impl Offer {
-    pub async fn load(state: &AppState, user_id: Uuid, selection: &LoanSelection) -> ApiResult<Self> {
+    pub async fn load(
+        state: &AppState,
+        user_id: Uuid,
+        selection: &LoanSelection,
+    ) -> ApiResult<Self> {
         let principal = selection.principal.get();
         let borrower = load_borrower_summary(&state.pool, user_id, state.today()).await?;
         let deal = load_selected_deal(state, selection).await?;
@@ -79,7 +83,14 @@ impl Offer {
             Some(deal) => deal.terms.iter().map(|term| term.unsigned_abs()).collect(),
             None => (state.settings.minimum_cash_term_months..=MAX_TERM_MONTHS).collect(),
         };
-        Ok(Self { product: selection.product, principal, borrower, deal, store_request, terms })
+        Ok(Self {
+            product: selection.product,
+            principal,
+            borrower,
+            deal,
+            store_request,
+            terms,
+        })
     }
 
     pub fn calculate_pricing(&self, term_months: u32) -> ApiResult<Pricing> {
@@ -101,7 +112,10 @@ impl Offer {
     }
 }
 
-async fn load_selected_deal(state: &AppState, selection: &LoanSelection) -> ApiResult<Option<Deal>> {
+async fn load_selected_deal(
+    state: &AppState,
+    selection: &LoanSelection,
+) -> ApiResult<Option<Deal>> {
     let deal_id = match (selection.product, selection.deal_id) {
         (QuoteProduct::Installment, Some(deal_id)) => deal_id,
         (QuoteProduct::Installment, None) => {
@@ -121,13 +135,20 @@ async fn load_selected_deal(state: &AppState, selection: &LoanSelection) -> ApiR
     }
     let principal = selection.principal.get();
     if !(deal.min_amount..=deal.max_amount).contains(&principal) {
-        let detail = format!("principal {principal} is outside {} to {}", deal.min_amount, deal.max_amount);
+        let detail = format!(
+            "principal {principal} is outside {} to {}",
+            deal.min_amount, deal.max_amount
+        );
         return Err(AMOUNT_OUTSIDE_DEAL.for_field("principal", detail));
     }
     Ok(Some(deal))
 }
 
-fn check_request_matches(request: &StoreRequest, deal: Option<&Deal>, principal: Money) -> ApiResult<()> {
+fn check_request_matches(
+    request: &StoreRequest,
+    deal: Option<&Deal>,
+    principal: Money,
+) -> ApiResult<()> {
     if request.price == principal && deal.is_some_and(|deal| deal.store_id == request.store_id) {
         return Ok(());
     }

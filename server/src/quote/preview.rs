@@ -29,12 +29,20 @@ pub(super) async fn build_preview(
     selection: &LoanSelection,
 ) -> ApiResult<QuotePreview> {
     let offer = Offer::load(state, user_id, selection).await?;
-    let terms = offer.terms.iter().map(|&term_months| offer.calculate_pricing(term_months));
-    let refusal = offer.borrower.check_can_borrow(offer.principal, state.now()).err();
+    let terms = offer
+        .terms
+        .iter()
+        .map(|&term_months| offer.calculate_pricing(term_months));
+    let refusal = offer
+        .borrower
+        .check_can_borrow(offer.principal, state.now())
+        .err();
     let today = state.today();
     Ok(QuotePreview {
         terms: terms.collect::<ApiResult<_>>()?,
-        due_dates: (1..=MAX_TERM_MONTHS).map(|month_count| add_months(today, month_count)).collect(),
+        due_dates: (1..=MAX_TERM_MONTHS)
+            .map(|month_count| add_months(today, month_count))
+            .collect(),
         store_name: offer.deal.map(|deal| deal.store_name),
         available_credit: offer.borrower.get_available_credit(),
         refusal: refusal.map(Refusal::from),

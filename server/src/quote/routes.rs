@@ -26,7 +26,9 @@ pub async fn preview_quote(
     State(state): State<AppState>,
     Json(selection): Json<LoanSelection>,
 ) -> ApiResult<Json<QuotePreview>> {
-    Ok(Json(build_preview(&state, borrower.user_id, &selection).await?))
+    Ok(Json(
+        build_preview(&state, borrower.user_id, &selection).await?,
+    ))
 }
 
 /// Holds one term's price for 30 minutes, and returns its disclosure statement.
@@ -76,5 +78,7 @@ pub async fn get_loan_disclosure(
     State(state): State<AppState>,
     Path(loan_id): Path<Uuid>,
 ) -> ApiResult<Json<AcceptedDisclosure>> {
-    Ok(Json(load_accepted_disclosure(&state.pool, borrower.user_id, loan_id).await?))
+    Ok(Json(
+        load_accepted_disclosure(&state.pool, borrower.user_id, loan_id).await?,
+    ))
 }

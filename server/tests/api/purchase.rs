@@ -24,7 +24,12 @@ impl PurchaseFixture {
         let (app, deal_id) = TestApp::start_with_sample_stores().await;
         let (borrower, client) = app.create_borrower("2000").await;
         let loan_id = accept_new_quote(&client, build_purchase_request(deal_id)).await;
-        Self { app, client, loan_id, user_id: borrower.user_id }
+        Self {
+            app,
+            client,
+            loan_id,
+            user_id: borrower.user_id,
+        }
     }
 
     /// Returns the error code, or null on success.
@@ -35,8 +40,14 @@ impl PurchaseFixture {
 
     /// Returns the error code, or null on success.
     async fn cancel_as(&self, client: &Client) -> Value {
-        let response = client.post(&format!("/loans/{}/cancel", self.loan_id), json!({})).await;
-        if response.status.is_success() { Value::Null } else { response.body["code"].clone() }
+        let response = client
+            .post(&format!("/loans/{}/cancel", self.loan_id), json!({}))
+            .await;
+        if response.status.is_success() {
+            Value::Null
+        } else {
+            response.body["code"].clone()
+        }
     }
 
     async fn record_return(&self) -> ApiResult<()> {
@@ -46,14 +57,18 @@ impl PurchaseFixture {
     }
 
     async fn get(&self, suffix: &str) -> Value {
-        self.client.get(&format!("/loans/{}{suffix}", self.loan_id)).await.expect_success()
+        self.client
+            .get(&format!("/loans/{}{suffix}", self.loan_id))
+            .await
+            .expect_success()
     }
 }
 
 #[tokio::test]
 async fn code_and_qr_identify_the_same_purchase() {
     let purchase = PurchaseFixture::start().await.get("/purchase").await;
-    let [typed, scanned] = ["code", "qrPayload"].map(|field| PurchaseCode::parse(purchase[field].as_str().unwrap()).unwrap());
+    let [typed, scanned] = ["code", "qrPayload"]
+        .map(|field| PurchaseCode::parse(purchase[field].as_str().unwrap()).unwrap());
     assert_eq!(typed, scanned);
 }
 
@@ -79,7 +94,8 @@ async fn cancellation_frees_the_limit() {
 #[tokio::test]
 async fn simultaneous_handover_and_cancellation_apply_only_one() {
     let fixture = PurchaseFixture::start().await;
-    let (handover, cancellation) = tokio::join!(fixture.hand_over(), fixture.cancel_as(&fixture.client));
+    let (handover, cancellation) =
+        tokio::join!(fixture.hand_over(), fixture.cancel_as(&fixture.client));
     assert_ne!(handover.is_null(), cancellation.is_null());
     fixture.app.assert_reconciled().await;
 }
@@ -88,7 +104,10 @@ async fn simultaneous_handover_and_cancellation_apply_only_one() {
 async fn rejects_cancellation_after_handover() {
     let fixture = PurchaseFixture::start().await;
     fixture.hand_over().await;
-    assert_eq!(fixture.cancel_as(&fixture.client).await, "purchase_handed_over");
+    assert_eq!(
+        fixture.cancel_as(&fixture.client).await,
+        "purchase_handed_over"
+    );
 }
 
 #[tokio::test]
@@ -103,7 +122,10 @@ async fn cancels_itself_after_seven_days() {
     let fixture = PurchaseFixture::start().await;
     fixture.app.advance_time(TimeDelta::days(7)).await;
     fixture.app.run_jobs().await;
-    assert_eq!(fixture.get("/purchase").await["cancellationReason"], "expired");
+    assert_eq!(
+        fixture.get("/purchase").await["cancellationReason"],
+        "expired"
+    );
     assert_eq!(get_available_credit(&fixture.client).await, "45000.00");
     fixture.app.assert_reconciled().await;
 }
@@ -129,7 +151,11 @@ async fn return_refunds_payments_less_cashback() {
     let fixture = PurchaseFixture::start().await;
     fixture.hand_over().await;
     let payment = json!({ "loanId": fixture.loan_id, "method": "wallet", "amount": "974.00" });
-    fixture.client.post("/payments", payment).await.expect_success();
+    fixture
+        .client
+        .post("/payments", payment)
+        .await
+        .expect_success();
     fixture.record_return().await.unwrap();
     assert_eq!(fixture.get("/purchase").await["walletRefund"], "964.26");
     fixture.app.assert_reconciled().await;
@@ -140,5 +166,8 @@ async fn rejects_return_after_thirty_days() {
     let fixture = PurchaseFixture::start().await;
     fixture.hand_over().await;
     fixture.app.set_time("2027-02-10 00:00").await;
-    assert_eq!(fixture.record_return().await.unwrap_err().code.code, "purchase_return_closed");
+    assert_eq!(
+        fixture.record_return().await.unwrap_err().code.code,
+        "purchase_return_closed"
+    );
 }

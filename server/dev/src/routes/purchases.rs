@@ -34,7 +34,9 @@ struct OpenPurchase {
 }
 
 /// The purchases that wait for a handover, newest first.
-async fn list_open_purchases(State(state): State<DevState>) -> ApiResult<Json<Items<OpenPurchase>>> {
+async fn list_open_purchases(
+    State(state): State<DevState>,
+) -> ApiResult<Json<Items<OpenPurchase>>> {
     let items = sqlx::query_as(
         "SELECT loan_id, code, name AS store_name
          FROM purchases JOIN loans ON loans.id = loan_id JOIN stores ON stores.id = purchases.store_id

@@ -11,14 +11,21 @@ use crate::support::TestApp;
 /// Oldest first.
 fn list_gateway_transactions(app: &TestApp) -> Vec<GatewayTransaction> {
     let records = app.dev.fakes.gateway.list_records(|_| true);
-    records.into_iter().map(|record| record.transaction).collect()
+    records
+        .into_iter()
+        .map(|record| record.transaction)
+        .collect()
 }
 
 /// Runs the due jobs, then sends a callback for the gateway's first transaction.
 async fn report_outcome(app: &TestApp, status: &str) {
     app.run_jobs().await;
-    let event = json!({ "paymentId": list_gateway_transactions(app)[0].reference, "status": status });
-    app.anonymous.post("/dev/gateway/events", event).await.expect_success();
+    let event =
+        json!({ "paymentId": list_gateway_transactions(app)[0].reference, "status": status });
+    app.anonymous
+        .post("/dev/gateway/events", event)
+        .await
+        .expect_success();
 }
 
 async fn run_jobs_for_hours(app: &TestApp, hour_count: usize) {

@@ -22,7 +22,10 @@ async fn retries_a_failure_once_with_a_new_reference() {
     let app = start_after_handover().await;
     report_outcome(&app, "failed").await;
     run_jobs_for_hours(&app, 3).await;
-    let amounts: Vec<_> = list_gateway_transactions(&app).iter().map(|sent| sent.amount).collect();
+    let amounts: Vec<_> = list_gateway_transactions(&app)
+        .iter()
+        .map(|sent| sent.amount)
+        .collect();
     assert_eq!(amounts, [parse_money("11690"); 2]);
     app.assert_reconciled().await;
 }

@@ -20,12 +20,18 @@ fn build_request(amount: &str) -> Value {
 
 /// Returns the path of the withdrawal's status.
 async fn withdraw(client: &Client, amount: &str) -> String {
-    let withdrawal = client.post("/wallet/withdrawals", build_request(amount)).await.expect_success();
+    let withdrawal = client
+        .post("/wallet/withdrawals", build_request(amount))
+        .await
+        .expect_success();
     format!("/wallet/withdrawals/{}", withdrawal["id"].as_str().unwrap())
 }
 
 async fn assert_balance(app: &TestApp, client: &Client, expected: &str) {
-    assert_eq!(client.get("/wallet").await.expect_success()["balance"], expected);
+    assert_eq!(
+        client.get("/wallet").await.expect_success()["balance"],
+        expected
+    );
     app.assert_reconciled().await;
 }
 
@@ -69,7 +75,13 @@ async fn simultaneous_withdrawals_never_overdraw() {
 async fn replayed_key_withdraws_once() {
     let (app, client) = start_with_wallet().await;
     for _ in 0..2 {
-        let response = client.post_with_key("/wallet/withdrawals", "withdrawal-key-1", build_request("100")).await;
+        let response = client
+            .post_with_key(
+                "/wallet/withdrawals",
+                "withdrawal-key-1",
+                build_request("100"),
+            )
+            .await;
         response.expect_success();
     }
     assert_balance(&app, &client, "900.00").await;
@@ -78,7 +90,9 @@ async fn replayed_key_withdraws_once() {
 #[tokio::test]
 async fn rejects_more_than_the_balance() {
     let (_app, client) = start_with_wallet().await;
-    let response = client.post("/wallet/withdrawals", build_request("1000.01")).await;
+    let response = client
+        .post("/wallet/withdrawals", build_request("1000.01"))
+        .await;
     response.assert_error(422, "wallet_insufficient");
 }
 
@@ -89,7 +103,9 @@ async fn waits_for_the_security_hold() {
         .execute(&app.state.pool)
         .await
         .unwrap();
-    let response = client.post("/wallet/withdrawals", build_request("100")).await;
+    let response = client
+        .post("/wallet/withdrawals", build_request("100"))
+        .await;
     response.assert_error(422, "security_hold");
 }
 

@@ -34,6 +34,9 @@ pub async fn get_available_credit(client: &Client) -> Value {
 }
 
 async fn create_client_with_limit(app: &TestApp, credit_limit: &str) -> Client {
-    let options = BorrowerOptions { credit_limit: parse_money(credit_limit), ..BorrowerOptions::default() };
+    let options = BorrowerOptions {
+        credit_limit: parse_money(credit_limit),
+        ..BorrowerOptions::default()
+    };
     app.create_borrower_with(options).await.1
 }
