@@ -5,6 +5,7 @@ export { useLiveEvent } from './useLiveEvent';
 export { useMoneyMutation } from './useMoneyMutation';
 export { usePagedQuery } from './usePagedQuery';
 export type { Page } from './usePagedQuery';
+export { usePermission } from './usePermission';
 export { usePinConfirmation } from './usePinConfirmation';
 export { usePreferences } from './usePreferences';
 export { usePrivateImageSource } from './usePrivateImageSource';
