@@ -3,7 +3,7 @@ use std::{collections::BTreeMap, sync::Mutex, time::Instant};
 use async_trait::async_trait;
 use chrono::{DateTime, Utc};
 use gaan_server::{
-    domain::money::Money,
+    domain::{money::Money, qr::build_merchant_payload},
     providers::{
         Collection, CollectionMode, CollectionRequest, DisbursementRequest, Gateway, GatewayError,
         GatewayResult, GatewayTransaction, MerchantPaymentRequest, TransactionKind,
@@ -133,9 +133,15 @@ impl Gateway for FakeGateway {
             request.reference,
             request.amount,
         )?;
-        let link = format!("https://gateway.example/pay/{}", transaction.provider_ref);
         let instruction = match request.mode {
-            CollectionMode::Link | CollectionMode::Qr => link,
+            CollectionMode::Link => {
+                format!("https://gateway.example/pay/{}", transaction.provider_ref)
+            }
+            CollectionMode::Qr => build_merchant_payload(
+                "Gaan",
+                "Makati City",
+                &[("54", &request.amount.to_string())],
+            ),
             CollectionMode::Counter => {
                 format!("{:012}", request.reference.as_u128() % 1_000_000_000_000)
             }

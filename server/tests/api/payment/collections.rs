@@ -1,5 +1,6 @@
 use chrono::TimeDelta;
 use gaan_dev::fakes::GatewayBehavior;
+use gaan_server::domain::qr::parse_qr_payload;
 use serde_json::{Value, json};
 
 use super::{LoanFixture, build_payment_path};
@@ -45,6 +46,14 @@ async fn every_method_pays_loan() {
     }
     assert_eq!(fixture.get_loan().await["totalPaid"], "2700.00");
     fixture.app.assert_reconciled().await;
+}
+
+#[tokio::test]
+async fn qr_instruction_is_qr_ph_payload_with_amount() {
+    let fixture = LoanFixture::start_with_zero_interest_loan("0").await;
+    let payment = fixture.create_payment("qr_ph", "974").await;
+    let code = parse_qr_payload(payment["instruction"].as_str().unwrap()).unwrap();
+    assert_eq!(code.amount.unwrap().to_string(), "974.00");
 }
 
 #[tokio::test]
