@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { ClockSection } from './sections/ClockSection';
 import { DeviceSection } from './sections/DeviceSection';
+import { GatewaySection } from './sections/GatewaySection';
 import { LoginsSection } from './sections/LoginsSection';
 import { PhotosSection } from './sections/PhotosSection';
 import { QrSection } from './sections/QrSection';
@@ -33,6 +34,7 @@ export function Panel({ onRestart }: PanelProps) {
         <LoginsSection onRestart={onRestart} />
         <ClockSection />
         <SettlementSection />
+        <GatewaySection />
         <QrSection />
         <PhotosSection />
         <DeviceSection onRestart={onRestart} />
