@@ -52,14 +52,18 @@ pub async fn run_auto_pay(transaction: &mut BorrowerTransaction, run: AutoPayRun
     let mut skipped_loan_ids = Vec::new();
     let mut total_paid = Money::ZERO;
 
-    for installment in list_unpaid_installments(transaction, last_due_date).await? {
+    // The list is read again after each payment, which can lower the loan's later installments.
+    while let Some(installment) = list_unpaid_installments(transaction, last_due_date)
+        .await?
+        .into_iter()
+        .find(|installment| !skipped_loan_ids.contains(&installment.loan_id))
+    {
         let (loan_id, amount) = (installment.loan_id, installment.amount_unpaid);
-        // A payment goes to the loan's oldest installment, so a skip also skips its later ones.
-        if skipped_loan_ids.contains(&loan_id)
-            || amount > transaction.account().wallet_balance
+        if amount > transaction.account().wallet_balance
             || (matches!(run, AutoPayRun::Morning(_))
                 && has_pending_payment(transaction, loan_id).await?)
         {
+            // A payment goes to a loan's oldest installment, so its later ones wait too.
             skipped_loan_ids.push(loan_id);
             continue;
         }

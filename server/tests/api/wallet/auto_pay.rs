@@ -128,6 +128,28 @@ async fn cash_in_after_due_date_pays_late() {
 }
 
 #[tokio::test]
+async fn one_cash_in_pays_every_overdue_installment() {
+    let fixture = start_with_auto_pay("0").await;
+    fixture.app.set_time("2027-03-12 09:00").await;
+    fixture
+        .send_success(&fixture.start_cash_in("5000").await)
+        .await;
+    assert_eq!(fixture.get_loan().await["totalPaid"], "1948.00");
+    fixture.app.assert_reconciled().await;
+}
+
+#[tokio::test]
+async fn uncovered_installment_does_not_block_another_loan() {
+    let mut fixture = LoanFixture::start_with_cash_loan("1000").await;
+    enable_auto_pay(&fixture).await;
+    fixture.loan_id = fixture
+        .app
+        .create_zero_interest_loan(&fixture.borrower)
+        .await;
+    assert_eq!(run_jobs_at(&fixture, "2027-02-10 08:00").await, "974.00");
+}
+
+#[tokio::test]
 async fn pays_oldest_installment_first_across_loans() {
     let mut fixture = start_with_auto_pay("0").await;
     fixture.app.set_time("2027-01-12 09:00").await;
