@@ -3,6 +3,7 @@
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
+use super::queries::find_bill_id;
 use crate::{
     AppState,
     borrower::BorrowerTransaction,
@@ -39,13 +40,7 @@ pub async fn add_to_current_bill(
 
 async fn load_or_open_current_bill(transaction: &mut BorrowerTransaction) -> ApiResult<Loan> {
     let (user_id, today) = (transaction.user_id, transaction.today());
-    let loan_id = sqlx::query_scalar!(
-        "SELECT id FROM loans WHERE user_id = $1 AND bill_month = $2",
-        user_id,
-        to_month_start(today),
-    )
-    .fetch_optional(transaction.connection())
-    .await?;
+    let loan_id = find_bill_id(transaction.connection(), user_id, to_month_start(today)).await?;
     if let Some(loan_id) = loan_id {
         return load_locked_loan(transaction, loan_id).await;
     }

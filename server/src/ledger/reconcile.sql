@@ -12,6 +12,8 @@ ledger (balance_name, owner_id, amount) AS (
     UNION ALL
     SELECT 'cashback_total', user_id, amount FROM net_debits WHERE account = 'cashback_expense'
     UNION ALL
+    SELECT account, user_id, amount FROM net_debits WHERE account = 'credit_hold'
+    UNION ALL
     SELECT account, coalesce(loan_id, user_id), amount
     FROM net_debits WHERE account IN ('loan_principal', 'loan_charges')
 ),
@@ -23,6 +25,8 @@ stored (balance_name, owner_id, amount) AS (
         ) AS balance (name, amount)
     UNION ALL
     SELECT 'wallet_history', user_id, amount FROM wallet_entries
+    UNION ALL
+    SELECT 'credit_hold', user_id, amount FROM credit_purchases WHERE status = 'pending'
     UNION ALL
     SELECT balance.name, loan_id, balance.amount
     FROM installments JOIN loans ON loans.id = loan_id,
