@@ -4,13 +4,16 @@ use chrono::{DateTime, Utc};
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
-use super::errors::{
-    STORE_CODE_UNKNOWN, STORE_REQUEST_CANCELLED, STORE_REQUEST_EXPIRED, STORE_REQUEST_USED,
+use super::{
+    code::create_unknown_code_error,
+    errors::{STORE_REQUEST_CANCELLED, STORE_REQUEST_EXPIRED, STORE_REQUEST_USED},
+    service::publish_sale_event,
 };
 use crate::{
+    AppState,
     borrower::BorrowerTransaction,
-    domain::money::Money,
-    http::{ApiError, ApiResult},
+    domain::{money::Money, purchase_code::PurchaseCode},
+    http::ApiResult,
     live::{Audience, Topic},
 };
 
@@ -52,6 +55,33 @@ pub async fn load_open_request(
         .filter(|request| request.user_id == Some(user_id))
         .ok_or_else(create_unknown_code_error)?;
     request.check_open(now)?;
+    Ok(request)
+}
+
+/// Reserves the request for `user_id`, unless another borrower has scanned it.
+pub(super) async fn claim_request(
+    state: &AppState,
+    user_id: Uuid,
+    code: &PurchaseCode,
+) -> ApiResult<StoreRequest> {
+    let now = state.now();
+    let mut transaction = state.pool.begin().await?;
+    let request = lock_request(&mut *transaction, Some(code.as_str()), None).await?;
+    let request = request.ok_or_else(create_unknown_code_error)?;
+    request.check_open(now)?;
+    if request.user_id.is_some_and(|owner_id| owner_id != user_id) {
+        return Err(STORE_REQUEST_USED.for_field("code", "another borrower scanned the request"));
+    }
+    sqlx::query!(
+        "UPDATE sales SET user_id = $2, scanned_at = coalesce(scanned_at, $3) WHERE id = $1",
+        request.id,
+        user_id,
+        now,
+    )
+    .execute(&mut *transaction)
+    .await?;
+    transaction.commit().await?;
+    publish_sale_event(state, request.store_id, request.id);
     Ok(request)
 }
 
@@ -98,8 +128,4 @@ async fn lock_request(
     )
     .fetch_optional(executor)
     .await
-}
-
-pub(super) fn create_unknown_code_error() -> ApiError {
-    STORE_CODE_UNKNOWN.for_field("code", "code does not match a sale")
 }

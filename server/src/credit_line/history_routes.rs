@@ -44,7 +44,8 @@ pub async fn get_credit_line(
     let month = to_month_start(today);
     let mut connection = state.pool.acquire().await?;
     let loan_id = find_bill_id(&mut *connection, user_id, month).await?;
-    let mut bills = load_loan_responses(&mut connection, user_id, loan_id.as_slice(), today).await?;
+    let mut bills =
+        load_loan_responses(&mut connection, user_id, loan_id.as_slice(), today).await?;
     Ok(Json(CreditLine {
         month,
         due_date: calculate_bill_due_date(today),
@@ -68,9 +69,9 @@ pub async fn list_credit_bills(
     let mut connection = state.pool.acquire().await?;
     let ids = list_bill_ids(&mut *connection, user_id, end_month, page.get_row_limit()).await?;
     let bills = load_loan_responses(&mut connection, user_id, &ids, today).await?;
-    Ok(Json(
-        page.build_page(bills, |bill| bill.bill_month.unwrap_or_default()),
-    ))
+    Ok(Json(page.build_page(bills, |bill| {
+        bill.bill_month.unwrap_or_default()
+    })))
 }
 
 /// Lists purchases, newest first.

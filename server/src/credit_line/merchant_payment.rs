@@ -49,10 +49,15 @@ impl Job for SendMerchantPayment {
             match gateway.pay_merchant(&request).await {
                 Ok(update) => Some(update),
                 // An earlier attempt that timed out may still have moved money.
-                Err(GatewayError::Refused(_)) => gateway.find_transaction(request.reference).await?,
-                Err(error @ GatewayError::Unknown(_)) => {
-                    Some(gateway.find_transaction(request.reference).await?.ok_or(error)?)
+                Err(GatewayError::Refused(_)) => {
+                    gateway.find_transaction(request.reference).await?
                 }
+                Err(error @ GatewayError::Unknown(_)) => Some(
+                    gateway
+                        .find_transaction(request.reference)
+                        .await?
+                        .ok_or(error)?,
+                ),
             }
         } else {
             gateway.find_transaction(request.reference).await?

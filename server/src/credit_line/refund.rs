@@ -36,7 +36,9 @@ pub async fn apply_refund_update(state: &AppState, update: &GatewayTransaction) 
         return Ok(());
     }
 
-    let amount = update.amount.min(purchase.amount - purchase.refunded_amount);
+    let amount = update
+        .amount
+        .min(purchase.amount - purchase.refunded_amount);
     if amount.is_positive() {
         refund_purchase(&mut transaction, &purchase, amount, update).await?;
     }

@@ -41,7 +41,11 @@ async fn list_sample_codes() -> Json<Items<QrCode>> {
     let bill_number = encode_fields(&[("01", &rand::random::<u32>().to_string())]);
     let fixed_fields = [("01", "12"), ("54", "1249.50"), ("62", &bill_number)];
     let fixed = build_merchant_payload("Botika ng Bayan", "Las Piñas", &fixed_fields);
-    let fee = build_merchant_payload("Kidlat Fuel Stop", "Cebu City", &[("55", "03"), ("57", "1.5")]);
+    let fee = build_merchant_payload(
+        "Kidlat Fuel Stop",
+        "Cebu City",
+        &[("55", "03"), ("57", "1.5")],
+    );
     let tip = build_merchant_payload("Kape Tayo", "Baguio", &[("55", "01")]);
     let personal_account = encode_fields(&[("00", "com.p2pqrpay")]);
     let personal = build_qr_payload(&[("27", &personal_account), ("53", "608"), ("58", "PH")]);

@@ -58,7 +58,9 @@ async fn lists_past_bills_in_pages() {
     shopper.app.set_time("2027-03-01 09:00").await;
     let first_page = shopper.get_json("/credit-line/bills?limit=1").await;
     let cursor = first_page["nextCursor"].as_str().unwrap();
-    let second_page = shopper.get_json(&format!("/credit-line/bills?cursor={cursor}")).await;
+    let second_page = shopper
+        .get_json(&format!("/credit-line/bills?cursor={cursor}"))
+        .await;
     assert_eq!(
         [&first_page, &second_page].map(|page| &page["items"][0]["principal"]),
         ["200.00", "100.00"]
@@ -73,6 +75,8 @@ async fn lists_purchases_of_past_bill() {
     shopper.post_purchase("200").await;
     let purchase = shopper.get_purchase(&purchase_id).await;
     let loan_id = purchase["loanId"].as_str().unwrap();
-    let page = shopper.get_json(&format!("/credit-line/purchases?loanId={loan_id}")).await;
+    let page = shopper
+        .get_json(&format!("/credit-line/purchases?loanId={loan_id}"))
+        .await;
     assert_eq!(page["items"], serde_json::json!([purchase]));
 }

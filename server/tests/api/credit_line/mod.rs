@@ -42,7 +42,9 @@ impl Shopper {
 
     /// Returns the pending purchase's id.
     async fn start_purchase(&self, amount: &str) -> String {
-        let response = self.client.post("/scan/pay", build_scan_request(amount, &[]));
+        let response = self
+            .client
+            .post("/scan/pay", build_scan_request(amount, &[]));
         let purchase = response.await.expect_success();
         purchase["id"].as_str().unwrap().to_owned()
     }
@@ -69,7 +71,10 @@ impl Shopper {
     async fn pay_bill(&self, purchase_id: &str, amount: &str) {
         let loan_id = &self.get_purchase(purchase_id).await["loanId"];
         let payment = json!({ "loanId": loan_id, "method": "wallet", "amount": amount });
-        self.client.post("/payments", payment).await.expect_success();
+        self.client
+            .post("/payments", payment)
+            .await
+            .expect_success();
     }
 
     async fn get_json(&self, path: &str) -> Value {
@@ -88,7 +93,11 @@ impl Shopper {
     }
 
     /// Also reconciles the ledger.
-    async fn assert_balances(&self, expected_available_credit: &str, expected_wallet_balance: &str) {
+    async fn assert_balances(
+        &self,
+        expected_available_credit: &str,
+        expected_wallet_balance: &str,
+    ) {
         let account = self.get_json("/account").await;
         assert_eq!(
             [&account["availableCredit"], &account["walletBalance"]],

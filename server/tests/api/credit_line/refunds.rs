@@ -27,7 +27,10 @@ async fn refunds_stop_at_purchase_amount() {
     for provider_ref in ["a", "b", "c"] {
         shopper.send_refund(&purchase_id, "600", provider_ref).await;
     }
-    assert_eq!(shopper.get_purchase(&purchase_id).await["status"], "reversed");
+    assert_eq!(
+        shopper.get_purchase(&purchase_id).await["status"],
+        "reversed"
+    );
     shopper.assert_balances("3000.00", "5000.00").await;
 }
 

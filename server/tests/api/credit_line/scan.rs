@@ -36,7 +36,11 @@ async fn decodes_charge_for_entered_amount() {
 async fn adds_fee_to_purchase() {
     let shopper = Shopper::start().await;
     let request = build_scan_request("500", &[("55", "02"), ("56", "15")]);
-    shopper.client.post("/scan/pay", request).await.expect_success();
+    shopper
+        .client
+        .post("/scan/pay", request)
+        .await
+        .expect_success();
     shopper.assert_balances("4485.00", "5000.00").await;
 }
 
@@ -45,7 +49,11 @@ async fn adds_tip_when_code_prompts_for_it() {
     let shopper = Shopper::start().await;
     let mut request = build_scan_request("500", &[("55", "01")]);
     request["tip"] = json!("20");
-    shopper.client.post("/scan/pay", request).await.expect_success();
+    shopper
+        .client
+        .post("/scan/pay", request)
+        .await
+        .expect_success();
     shopper.assert_balances("4480.00", "5000.00").await;
 }
 
@@ -101,7 +109,11 @@ async fn pending_purchases_use_limit() {
 async fn simultaneous_repeats_pay_once() {
     let shopper = Shopper::start().await;
     let request = build_scan_request("500", &[]);
-    let send_request = |_| shopper.client.post_with_key("/scan/pay", "key", request.clone());
+    let send_request = |_| {
+        shopper
+            .client
+            .post_with_key("/scan/pay", "key", request.clone())
+    };
     for response in join_all((0..4).map(send_request)).await {
         response.expect_success();
     }
@@ -141,11 +153,17 @@ async fn simultaneous_loans_and_scans_stay_within_limit() {
 
 #[tokio::test]
 async fn rejects_scan_while_overdue() {
-    let Shopper { app, borrower, client } = Shopper::start().await;
+    let Shopper {
+        app,
+        borrower,
+        client,
+    } = Shopper::start().await;
     app.create_loan(&borrower, Product::Installment, 1_000, Rate::ZERO, 1)
         .await;
     app.set_time("2027-02-11 09:00").await;
-    let response = client.post("/scan/pay", build_scan_request("500", &[])).await;
+    let response = client
+        .post("/scan/pay", build_scan_request("500", &[]))
+        .await;
     response.assert_error(422, "borrowing_overdue");
 }
 
@@ -154,6 +172,8 @@ async fn hides_purchase_from_other_borrower() {
     let shopper = Shopper::start().await;
     let purchase_id = shopper.start_purchase("500").await;
     let (_, other) = shopper.app.create_borrower("0").await;
-    let response = other.get(&format!("/credit-line/purchases/{purchase_id}")).await;
+    let response = other
+        .get(&format!("/credit-line/purchases/{purchase_id}"))
+        .await;
     response.assert_error(404, "not_found");
 }

@@ -16,7 +16,11 @@ impl Shopper {
     }
 
     async fn restore_gateway_after(&self, duration: TimeDelta) {
-        self.app.dev.fakes.gateway.set_behavior(GatewayBehavior::Accept);
+        self.app
+            .dev
+            .fakes
+            .gateway
+            .set_behavior(GatewayBehavior::Accept);
         self.app.advance_time(duration).await;
         self.app.run_jobs().await;
     }
@@ -90,7 +94,10 @@ async fn late_success_reinstates_debt_over_limit() {
     shopper.send_event(&purchase_id, "failed").await;
     shopper.post_purchase("5000").await;
     shopper.send_event(&purchase_id, "succeeded").await;
-    assert_eq!(shopper.get_bill(&purchase_id).await["totalUnpaid"], "5500.00");
+    assert_eq!(
+        shopper.get_bill(&purchase_id).await["totalUnpaid"],
+        "5500.00"
+    );
     shopper.assert_balances("0.00", "5000.00").await;
 }
 
@@ -106,7 +113,9 @@ async fn failure_does_not_undo_success() {
 #[tokio::test]
 async fn ignores_update_for_unknown_purchase() {
     let shopper = Shopper::start().await;
-    shopper.send_refund(&Uuid::new_v4().to_string(), "500", "a").await;
+    shopper
+        .send_refund(&Uuid::new_v4().to_string(), "500", "a")
+        .await;
     shopper.assert_balances("5000.00", "5000.00").await;
 }
 
