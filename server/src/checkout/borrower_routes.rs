@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    code::{BORROWER_CODE_LIMIT, StoreCodeRequest},
+    code::{BORROWER_CODE_LIMIT, StoreCodeRequest, parse_code_field},
     offers::{StoreOffer, list_offers},
     request::{claim_request, load_open_request},
 };
@@ -43,7 +43,7 @@ pub async fn scan_store_request(
     State(state): State<AppState>,
     Json(body): Json<StoreCodeRequest>,
 ) -> ApiResult<Json<ScannedStoreRequest>> {
-    let code = body.parse_code()?;
+    let code = parse_code_field(&body.code)?;
     let (now, today) = (state.now(), state.today());
     let summary = load_borrower_summary(&state.pool, user_id, today).await?;
     let request = match load_open_request(&state.pool, user_id, code.as_str(), now).await {

@@ -4,7 +4,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    code::{CASHIER_CODE_LIMIT, StoreCodeRequest},
+    code::{CASHIER_CODE_LIMIT, StoreCodeRequest, parse_code_field},
     sale::{Sale, load_sale},
     service::{Redemption, SaleAction, apply_sale_action, create_request, redeem_code},
 };
@@ -64,7 +64,7 @@ pub async fn redeem_purchase_code(
     State(state): State<AppState>,
     Json(body): Json<StoreCodeRequest>,
 ) -> ApiResult<Json<Redemption>> {
-    let code = body.parse_code()?;
+    let code = parse_code_field(&body.code)?;
     CASHIER_CODE_LIMIT
         .consume_attempt(&state, &cashier.user_id.to_string())
         .await?;

@@ -28,13 +28,11 @@ pub const CASHIER_CODE_LIMIT: RateLimit = RateLimit {
 #[derive(Deserialize, ToSchema)]
 pub struct StoreCodeRequest {
     /// The text of the QR, or the code as typed.
-    code: String,
+    pub code: String,
 }
 
-impl StoreCodeRequest {
-    pub fn parse_code(&self) -> ApiResult<PurchaseCode> {
-        PurchaseCode::parse(&self.code).ok_or_else(create_unknown_code_error)
-    }
+pub fn parse_code_field(text: &str) -> ApiResult<PurchaseCode> {
+    PurchaseCode::parse(text).ok_or_else(create_unknown_code_error)
 }
 
 pub fn create_unknown_code_error() -> ApiError {

@@ -5,7 +5,7 @@ use sqlx::PgExecutor;
 use uuid::Uuid;
 
 use super::{
-    code::create_unknown_code_error,
+    code::{create_unknown_code_error, parse_code_field},
     errors::{STORE_REQUEST_CANCELLED, STORE_REQUEST_EXPIRED, STORE_REQUEST_USED},
     service::publish_sale_event,
 };
@@ -50,7 +50,8 @@ pub async fn load_open_request(
     code: &str,
     now: DateTime<Utc>,
 ) -> ApiResult<StoreRequest> {
-    let request = lock_request(executor, Some(code), None).await?;
+    let code = parse_code_field(code)?;
+    let request = lock_request(executor, Some(code.as_str()), None).await?;
     let request = request
         .filter(|request| request.user_id == Some(user_id))
         .ok_or_else(create_unknown_code_error)?;

@@ -3,7 +3,6 @@ mod sales;
 
 use gaan_dev::{
     borrowers::TEST_PIN,
-    seed::seed_stores,
     staff::{StaffOptions, TestStaff, create_staff},
 };
 use gaan_server::auth::Role;
@@ -25,8 +24,7 @@ struct Counter {
 
 impl Counter {
     async fn start() -> Self {
-        let app = TestApp::start().await;
-        seed_stores(&app.dev).await.unwrap();
+        let (app, _) = TestApp::start_with_sample_stores().await;
         let options = StaffOptions::new(Role::Cashier);
         let staff = create_staff(&app.dev, options).await.unwrap();
         Self {
