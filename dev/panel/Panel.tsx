@@ -5,6 +5,7 @@ import { GatewaySection } from './sections/GatewaySection';
 import { LoginsSection } from './sections/LoginsSection';
 import { PhotosSection } from './sections/PhotosSection';
 import { QrSection } from './sections/QrSection';
+import { RemindersSection } from './sections/RemindersSection';
 import { SettlementSection } from './sections/SettlementSection';
 import { SmsSection } from './sections/SmsSection';
 
@@ -33,6 +34,7 @@ export function Panel({ onRestart }: PanelProps) {
         <SmsSection />
         <LoginsSection onRestart={onRestart} />
         <ClockSection />
+        <RemindersSection />
         <SettlementSection />
         <GatewaySection />
         <QrSection />

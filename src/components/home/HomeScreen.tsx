@@ -1,5 +1,79 @@
-import { Screen } from '../common';
+import { useQueryClient } from '@tanstack/react-query';
+import Bell from 'lucide-react-native/icons/bell';
+import { useTranslation } from 'react-i18next';
+import { useRefresh } from '../../hooks';
+import type { TabScreenProps } from '../../navigation';
+import { invalidateTopic } from '../../services/api';
+import {
+  Avatar,
+  IconButton,
+  Row,
+  Screen,
+  SkeletonCard,
+  SkeletonHero,
+  SkeletonList,
+  Touchable,
+} from '../common';
+import { OfflineNotice, QueryContent } from '../data';
+import { useLoansQuery } from '../loans';
+import { HomeContent } from './components/HomeContent';
+import { useAccountQuery } from './hooks/useAccountQuery';
+import { getFirstName } from './utils/getFirstName';
 
-export function HomeScreen() {
-  return <Screen title="Home">{null}</Screen>;
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const account = useAccountQuery();
+  // Keeps the loans readable offline even if their tab was never opened.
+  useLoansQuery('active');
+  const refresh = useRefresh({
+    refetch: () => invalidateTopic(queryClient, 'account'),
+  });
+  const { fullName, unreadCount = 0 } = account.data ?? {};
+
+  return (
+    <Screen
+      title={
+        fullName
+          ? t('home.greeting', { name: getFirstName(fullName) })
+          : t('app.tabs.home')
+      }
+      headerRight={
+        <Row gap={4}>
+          <IconButton
+            icon={Bell}
+            label={
+              unreadCount > 0
+                ? t('home.inboxUnread', { unreadCount })
+                : t('inbox.title')
+            }
+            hasDot={unreadCount > 0}
+            onPress={() => navigation.navigate('Inbox')}
+          />
+          <Touchable
+            accessibilityLabel={t('home.profile')}
+            onPress={() => navigation.navigate('Profile')}
+            style={{ padding: 4 }}
+          >
+            <Avatar name={fullName} />
+          </Touchable>
+        </Row>
+      }
+      {...refresh}
+    >
+      <OfflineNotice query={account} />
+      <QueryContent
+        query={account}
+        skeleton={
+          <>
+            <SkeletonHero />
+            <SkeletonCard />
+            <SkeletonList rowCount={3} />
+          </>
+        }
+      >
+        {(data) => <HomeContent account={data} />}
+      </QueryContent>
+    </Screen>
+  );
 }

@@ -1,1 +1,1 @@
-export {};
+export { useAccountQuery } from './hooks/useAccountQuery';

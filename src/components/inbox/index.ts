@@ -1,2 +1,3 @@
+export { ReminderPermissionCard } from './components/ReminderPermissionCard';
 export { NotificationSync } from './NotificationSync';
 export type { InboxParamList } from './routes';

@@ -1,1 +1,46 @@
-export const home = {};
+export const home = {
+  greeting: 'Hi, {{name}}',
+  profile: 'Profile',
+  inboxUnread: 'Inbox, {{unreadCount}} unread',
+  wallet: 'Wallet',
+  onTimeCount: '{{streak}} on time',
+  limit: {
+    available: 'Available to spend',
+    used: '{{amount}} in use',
+    total: '{{amount}} limit',
+  },
+  actions: {
+    shop: 'Shop',
+    cash: 'Cash',
+    scan: 'Scan to Pay',
+  },
+  nextPayment: {
+    title: 'Next payment · {{date}}',
+    installment: '{{title}} · {{seq}} of {{termMonths}}',
+    pay: 'Pay',
+  },
+  noLoans: {
+    title: 'No loans yet',
+    message: 'Your limit is ready. You see every peso before you agree.',
+    apply: 'Apply',
+    choose: 'What do you need?',
+    shop: 'Buy on installment',
+    shopHint: 'At a partner store, some at 0%',
+    cash: 'Borrow cash',
+    cashHint: 'Sent to your bank or e-wallet',
+  },
+  offers: {
+    title: 'Offers for you',
+    cash: 'Cash when you need it',
+    cashRate: 'Your rate: {{rate}} a month',
+    creditLine: 'Credit line',
+    creditLineHint: 'Scan now, pay next month at no interest',
+  },
+  blocked: {
+    title: 'New borrowing is paused',
+    rooted:
+      'This phone is rooted or jailbroken. You can still view and pay your loans.',
+    openChat: 'Open chat',
+    openProfile: 'Review in Profile',
+  },
+};

@@ -1,3 +1,50 @@
 import type { home as english } from '../en/home';
 
-export const home: typeof english = {};
+export const home: typeof english = {
+  greeting: 'Hi, {{name}}',
+  profile: 'Profile',
+  inboxUnread: 'Inbox, {{unreadCount}} hindi pa nababasa',
+  wallet: 'Wallet',
+  onTimeCount: '{{streak}} on time',
+  limit: {
+    available: 'Puwede pang gamitin',
+    used: '{{amount}} ang nagamit',
+    total: '{{amount}} limit',
+  },
+  actions: {
+    shop: 'Mamili',
+    cash: 'Cash',
+    scan: 'Scan to Pay',
+  },
+  nextPayment: {
+    title: 'Susunod na bayad · {{date}}',
+    installment: '{{title}} · {{seq}} sa {{termMonths}}',
+    pay: 'Magbayad',
+  },
+  noLoans: {
+    title: 'Wala ka pang loan',
+    message:
+      'Handa na ang limit mo. Makikita mo ang bawat piso bago ka pumayag.',
+    apply: 'Mag-apply',
+    choose: 'Ano ang kailangan mo?',
+    shop: 'Bumili nang hulugan',
+    shopHint: 'Sa partner store, may 0% din',
+    cash: 'Humiram ng cash',
+    cashHint: 'Diretso sa bank o e-wallet mo',
+  },
+  offers: {
+    title: 'Mga offer para sa iyo',
+    cash: 'Cash kapag kailangan',
+    cashRate: 'Rate mo: {{rate}} kada buwan',
+    creditLine: 'Credit line',
+    creditLineHint:
+      'Mag-scan ngayon, bayaran sa susunod na buwan nang walang interes',
+  },
+  blocked: {
+    title: 'Hindi muna puwedeng humiram',
+    rooted:
+      'Rooted o jailbroken ang phone na ito. Puwede mo pa ring tingnan at bayaran ang mga loan mo.',
+    openChat: 'Buksan ang chat',
+    openProfile: 'Tingnan sa Profile',
+  },
+};

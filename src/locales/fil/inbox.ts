@@ -1,3 +1,20 @@
 import type { inbox as english } from '../en/inbox';
 
-export const inbox: typeof english = {};
+export const inbox: typeof english = {
+  title: 'Inbox',
+  unread: 'Bago',
+  markAllRead: 'Markahang nabasa na lahat',
+  empty: {
+    title: 'Wala pang laman',
+    message: 'Dito makikita ang mga paalala at update sa mga bayad mo.',
+    action: 'Bumalik',
+  },
+  permission: {
+    title: 'Para hindi makalimutan ang due date',
+    purpose:
+      'I-allow ang notifications para sa mga paalala at update sa account mo. Walang ads.',
+    blocked: 'Naka-off ang notifications ng Gaan sa settings ng phone mo.',
+    allow: 'I-on',
+    openSettings: 'Buksan ang Settings',
+  },
+};

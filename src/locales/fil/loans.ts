@@ -1,3 +1,121 @@
 import type { loans as english } from '../en/loans';
 
-export const loans: typeof english = {};
+export const loans: typeof english = {
+  pay: 'Bayaran ang {{amount}}',
+  leftToPay: 'Natitirang babayaran',
+  totalPaid: 'Kabuuang naibayad',
+  paidCount: '{{paidCount}} sa {{termMonths}} ang bayad na',
+  availableAgain: '{{reason}}. Puwede na simula {{date}}.',
+  names: {
+    bill: 'Credit bill ng {{month}}',
+    cash: 'Cash loan',
+    purchase: 'Binili sa store',
+  },
+  due: {
+    today: 'Due ngayon',
+    tomorrow: 'Due bukas',
+    inDays: '{{dayCount}} araw pa',
+    overdue_one: '{{count}} araw nang late',
+    overdue_other: '{{count}} araw nang late',
+  },
+  stages: {
+    awaitingHandover: 'Kukunin pa',
+    sending: 'Ipinapadala',
+    openBill: 'Bukas pa',
+    closed: 'Bayad na',
+    cancelled: 'Cancelled',
+  },
+  list: {
+    active: 'Active',
+    closed: 'Tapos na',
+    next: 'Susunod: {{date}}',
+    wasDue: 'Due noong {{date}}',
+    nextUp: 'Susunod: {{title}}',
+    noInterest: 'Walang interes',
+    payOffline: 'Magbayad kapag online na',
+    noActive: 'Walang active na loan',
+    noActiveHint: 'Dito lalabas ang mga hulugan, cash loan at Scan to Pay mo.',
+    browse: 'Tingnan ang mga store',
+    noClosed: 'Wala pang tapos na loan',
+    noClosedHint:
+      'Dito mapupunta ang mga nabayaran mo na, kasama ang certificate.',
+    seeActive: 'Tingnan ang active',
+  },
+  detail: {
+    title: 'Loan',
+    askInChat: 'Magtanong tungkol sa loan na ito',
+    disclosure: 'Disclosure statement',
+    monthlyRate: '{{rate}} kada buwan',
+    schedule: 'Schedule',
+    payments: 'Mga bayad',
+    seePurchases: 'Tingnan ang mga binili',
+    showCode: 'Ipakita ang purchase code',
+    trackCash: 'Tingnan ang padala',
+    getCertificate: 'Kunin ang certificate',
+    backToLoans: 'Bumalik sa mga loan',
+  },
+  notices: {
+    awaitingHandover: {
+      title: 'Kunin na ang item mo',
+      message:
+        "Ibigay sa store ang purchase code mo. Wala kang babayaran sa amin hangga't wala pa ang item.",
+    },
+    sending: {
+      title: 'Papunta na ang cash mo',
+      message: 'Magsisimula lang ang bayad kapag naipadala na ito.',
+    },
+    openBill: {
+      title: 'Bukas pa ang bill na ito',
+      message:
+        'Madadagdag dito ang mga bibilhin mo hanggang katapusan. Puwedeng magbayad kahit kailan.',
+    },
+    overdue: {
+      title: 'Magbayad ng {{amount}} para makahabol',
+      message:
+        'Walang late fee, at puwede ang paunti-unti. Kung gipit ka, mag-chat lang sa amin.',
+    },
+    closed: {
+      title: 'Bayad na lahat',
+      message: 'Wala ka nang utang sa loan na ito. Ang galing!',
+    },
+    cancelled: {
+      title: 'Cancelled na ang loan na ito',
+      message: 'Wala kang babayaran dito, at hindi na ito bawas sa limit mo.',
+    },
+  },
+  payoff: {
+    title: 'Bayaran na lahat',
+    titleWithSavings: 'Bayaran lahat, tipid ng {{savings}}',
+    today: '{{amount}} ngayon, walang penalty',
+    coolingOff: '{{amount}} ngayon. Hanggang {{date}} ang cooling-off.',
+  },
+  installment: {
+    paidOn: 'Bayad noong {{date}}',
+    cashback: '{{amount}} cashback',
+    partPaid: '{{amount}} ang naibayad na',
+  },
+  terms: {
+    title: 'Mga detalye',
+    principal: {
+      installment: 'Presyo ng item',
+      cash: 'Halaga ng loan',
+      credit: 'Mga binili',
+    },
+    downPayment: 'Down payment',
+    processingFee: 'Processing fee',
+    monthlyRate: 'Rate kada buwan',
+    paidSoFar: 'Naibayad na',
+    startDate: 'Nagsimula noong',
+  },
+  certificate: {
+    title: 'Certificate',
+    heading: 'Certificate of full payment',
+    statement:
+      'Pinatutunayan ng {{lenderName}} na nabayaran na ni {{borrowerName}} nang buo ang loan na ito at wala na siyang utang dito.',
+    loan: 'Loan',
+    paidOffDate: 'Natapos noong',
+    number: 'Loan number: {{loanId}}',
+    lender:
+      '{{corporateName}}, {{address}} · SEC Registration No. {{secRegistrationNumber}} · Certificate of Authority No. {{certificateOfAuthorityNumber}}',
+  },
+};

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Flame from 'lucide-react-native/icons/flame';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../../hooks';
+import { useOpenTab } from '../../../navigation';
+import type { Schemas } from '../../../types';
+import { formatPeso, formatRate } from '../../../utils';
+import {
+  ActionTile,
+  ListCard,
+  ListRow,
+  SectionHeader,
+  StatTile,
+  TileRow,
+} from '../../common';
+import { ReminderPermissionCard } from '../../inbox';
+import { BorrowingBlockNotice } from './BorrowingBlockNotice';
+import { LimitCard } from './LimitCard';
+import { NextPaymentCard } from './NextPaymentCard';
+import { NoLoansCard } from './NoLoansCard';
+
+interface HomeContentProps {
+  account: Schemas['Account'];
+}
+
+export function HomeContent({ account }: HomeContentProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const isOnline = useIsOnline();
+
+  return (
+    <>
+      <LimitCard account={account} />
+      <BorrowingBlockNotice block={account.borrowingBlock} />
+      <TileRow>
+        <ActionTile
+          icon={ShoppingBag}
+          label={t('home.actions.shop')}
+          onPress={() => openTab('Shop')}
+        />
+        <ActionTile
+          icon={Banknote}
+          label={t('home.actions.cash')}
+          onPress={() => navigation.navigate('CashLoan')}
+        />
+        <ActionTile
+          icon={ScanLine}
+          label={t('home.actions.scan')}
+          isDisabled={!isOnline}
+          onPress={() => navigation.navigate('Scan')}
+        />
+      </TileRow>
+      {account.nextPayment && (
+        <NextPaymentCard
+          payment={account.nextPayment}
+          businessDate={account.businessDate}
+        />
+      )}
+      {!account.hasLoans && <NoLoansCard />}
+      <TileRow>
+        <StatTile
+          icon={Wallet}
+          label={t('home.wallet')}
+          value={formatPeso(account.walletBalance)}
+          onPress={() => navigation.navigate('Wallet')}
+        />
+        <StatTile
+          icon={Flame}
+          tone="warning"
+          label={t('rewards.tierNumber', { tier: account.tier })}
+          value={t('home.onTimeCount', { streak: account.onTimeStreak })}
+          onPress={() => navigation.navigate('Rewards')}
+        />
+      </TileRow>
+      {account.nextPayment && <ReminderPermissionCard />}
+      <SectionHeader
+        title={t('home.offers.title')}
+        actionLabel={t('common.seeAll')}
+        onAction={() => openTab('Shop')}
+      />
+      <ListCard>
+        <ListRow
+          icon={Banknote}
+          tone="success"
+          title={t('home.offers.cash')}
+          subtitle={t('home.offers.cashRate', {
+            rate: formatRate(account.cashMonthlyRate),
+          })}
+          onPress={() => navigation.navigate('CashLoan')}
+        />
+        <ListRow
+          icon={CreditCard}
+          title={t('home.offers.creditLine')}
+          subtitle={t('home.offers.creditLineHint')}
+          onPress={() => navigation.navigate('CreditLine')}
+        />
+      </ListCard>
+    </>
+  );
+}

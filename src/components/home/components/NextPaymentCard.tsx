@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../../hooks';
+import type { Schemas } from '../../../types';
+import { formatPeso, useDateFormatter } from '../../../utils';
+import { Badge, Button, Card, Row, Text, Touchable } from '../../common';
+import { useDueLabel, useLoanTitle } from '../../loans';
+
+interface NextPaymentCardProps {
+  payment: Schemas['NextPayment'];
+  businessDate: string;
+}
+
+export function NextPaymentCard({
+  payment,
+  businessDate,
+}: NextPaymentCardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatShortDate } = useDateFormatter();
+  const isOnline = useIsOnline();
+  const title = useLoanTitle()(payment);
+  const dueLabel = useDueLabel()(payment.dueDate, businessDate);
+  const { loanId, seq, termMonths } = payment;
+
+  return (
+    <Card gap={8}>
+      <Row justify="space-between" gap={6} isWrapping>
+        <Text variant="bodySmall" color="textSecondary">
+          {t('home.nextPayment.title', {
+            date: formatShortDate(payment.dueDate),
+          })}
+        </Text>
+        <Badge {...dueLabel} />
+      </Row>
+      <Row stacksOnLargeText>
+        <Touchable
+          onPress={() => navigation.navigate('Loan', { loanId })}
+          style={{ flexGrow: 1, flexShrink: 1 }}
+        >
+          <Text variant="title">{formatPeso(payment.amountDue)}</Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {termMonths > 1
+              ? t('home.nextPayment.installment', { title, seq, termMonths })
+              : title}
+          </Text>
+        </Touchable>
+        <Button
+          size="small"
+          label={t('home.nextPayment.pay')}
+          isDisabled={!isOnline}
+          onPress={() => navigation.navigate('Pay', { loanId })}
+        />
+      </Row>
+    </Card>
+  );
+}
