@@ -4,7 +4,8 @@ import { PaymentScreen } from './PaymentScreen';
 
 export type PaymentParamList = {
   Pay: { loanId: string; isPayoff?: boolean };
-  Payment: { paymentId: string };
+  /** `isNew` marks a payment that was just made, whose success is celebrated. */
+  Payment: { paymentId: string; isNew?: boolean };
 };
 
 export const paymentRoutes: FeatureRoutes<PaymentParamList> = {

@@ -1,1 +1,2 @@
+export { useWalletQuery } from './hooks/useWalletQueries';
 export type { WalletParamList } from './routes';

@@ -1,1 +1,65 @@
-export const wallet = {};
+export const wallet = {
+  title: 'Wallet',
+  balance: 'Wallet balance',
+  purpose: 'For your Gaan loans and bills',
+  amountLabel: 'Amount',
+  autoPay: {
+    title: 'Auto-pay',
+    on: 'On. We pay from your wallet on each due date.',
+    off: 'Off. Turn it on to never miss a due date.',
+    explain: 'How auto-pay works',
+    saveFailed: "Auto-pay didn't change",
+  },
+  history: {
+    title: 'History',
+    balanceAfter: 'Balance {{amount}}',
+    emptyTitle: 'Nothing here yet',
+    emptyMessage: 'Cash in to pay in one tap. Your cashback lands here too.',
+    kinds: {
+      cashin: 'Cash-in',
+      payment: 'Payment',
+      cashback: 'Cashback',
+      refund: 'Refund',
+      withdrawal: 'Withdrawal',
+    },
+  },
+  cashIn: {
+    title: 'Cash in',
+    submit: 'Cash in {{amount}}',
+    hint: 'We add no fee.',
+    suggestions: 'Suggested amounts',
+    methodTitle: 'Cash in with',
+    chooseMethod: 'Choose a way to cash in',
+  },
+  withdraw: {
+    title: 'Withdraw',
+    submit: 'Withdraw {{amount}}',
+    available: 'You have {{amount}} in your wallet.',
+    overBalance: 'You have only {{amount}} in your wallet.',
+    all: 'Withdraw all',
+    destination: 'Send to',
+    chooseAccount: 'Choose an account',
+    autoPayWarning: 'Auto-pay is on. Leave enough for your next due date.',
+    pinMessage: 'Withdraw {{amount}} to {{account}}',
+    emptyTitle: 'Nothing to withdraw',
+    emptyMessage: 'Your wallet is empty. Cashback and refunds will land there.',
+  },
+  withdrawal: {
+    sending: {
+      title: 'Sending your money',
+      message: 'This usually takes a minute. You can leave this screen.',
+    },
+    sent: {
+      title: 'Money sent',
+      message: 'Check your {{institution}} account.',
+    },
+    failed: {
+      title: "We couldn't send it",
+      message:
+        'The money is back in your wallet. Check your account details, then try again.',
+    },
+    nextBankingDay: 'Large amounts arrive by the next banking day.',
+    requestedAt: 'Requested',
+    tryAgain: 'Try again',
+  },
+};

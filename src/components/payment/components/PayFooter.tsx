@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage, useOfflineReason } from '../../../hooks';
+import { formatPeso } from '../../../utils';
+import { Button, Notice } from '../../common';
+import type { PayForm } from '../hooks/usePayForm';
+
+export function PayFooter({ form }: { form: PayForm }) {
+  const { t } = useTranslation();
+  const offlineReason = useOfflineReason();
+  const getErrorMessage = useErrorMessage();
+  const methodReason = form.method ? null : t('payment.methods.choose');
+
+  return (
+    <>
+      {form.submitError && (
+        <Notice
+          tone={form.isOutcomeUnknown ? 'warning' : 'danger'}
+          message={
+            form.isOutcomeUnknown
+              ? t('payment.pay.outcomeUnknown')
+              : getErrorMessage(form.submitError)
+          }
+        />
+      )}
+      <Button
+        label={
+          form.amount
+            ? t('payment.pay.submit', { amount: formatPeso(form.amount) })
+            : t('payment.pay.title')
+        }
+        disabledReason={offlineReason ?? methodReason ?? form.limitError}
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import styled from 'styled-components/native';
+import { Card, Row, Text } from '../../common';
+
+export function StepList({ steps }: { steps: string[] }) {
+  return (
+    <Card role="list">
+      {steps.map((step, index) => (
+        <Row key={step} role="listitem" align="flex-start">
+          <StepNumber>
+            <Text variant="label" align="center">
+              {index + 1}
+            </Text>
+          </StepNumber>
+          <Text variant="bodySmall" style={{ flex: 1, paddingTop: 3 }}>
+            {step}
+          </Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const StepNumber = styled.View`
+  min-width: 26px;
+  padding: 3px 6px;
+  border-radius: 13px;
+  background-color: ${({ theme }) => theme.colors.surfaceRaised};
+`;
