@@ -4,6 +4,7 @@ import { DeviceSection } from './sections/DeviceSection';
 import { GatewaySection } from './sections/GatewaySection';
 import { LoginsSection } from './sections/LoginsSection';
 import { PhotosSection } from './sections/PhotosSection';
+import { PurchasesSection } from './sections/PurchasesSection';
 import { QrSection } from './sections/QrSection';
 import { RemindersSection } from './sections/RemindersSection';
 import { SettlementSection } from './sections/SettlementSection';
@@ -36,6 +37,7 @@ export function Panel({ onRestart }: PanelProps) {
         <ClockSection />
         <RemindersSection />
         <SettlementSection />
+        <PurchasesSection />
         <GatewaySection />
         <QrSection />
         <PhotosSection />

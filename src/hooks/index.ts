@@ -1,3 +1,4 @@
+export { useDebouncedValue } from './useDebouncedValue';
 export { useErrorMessage } from './useErrorMessage';
 export { useFormErrorHandler } from './useFormErrorHandler';
 export { useIsOnline, useOfflineReason } from './useIsOnline';

@@ -1,5 +1,59 @@
-import { Screen } from '../common';
+import { useTranslation } from 'react-i18next';
+import { useRefresh } from '../../hooks';
+import type { ScreenProps } from '../../navigation';
+import { Button, Screen, SkeletonCard, SkeletonHero } from '../common';
+import { OfflineNotice, QueryContent } from '../data';
+import { useAccountQuery } from '../home';
+import { useBorrowingBlockReason } from '../quote';
+import { CashAmountCard } from './components/CashAmountCard';
+import { useCashAmount } from './hooks/useCashAmount';
 
-export function CashLoanScreen() {
-  return <Screen title="CashLoan">{null}</Screen>;
+export function CashLoanScreen({ navigation }: ScreenProps<'CashLoan'>) {
+  const { t } = useTranslation();
+  const account = useAccountQuery();
+  const refresh = useRefresh(account);
+  const blockReason = useBorrowingBlockReason(account.data?.borrowingBlock);
+  const amount = useCashAmount(account.data?.availableCredit);
+  const { principal } = amount;
+
+  const handleSubmit = () => {
+    if (principal !== undefined) {
+      navigation.navigate('Quote', { product: 'cash', principal });
+    }
+  };
+
+  return (
+    <Screen
+      {...refresh}
+      title={t('cash.title')}
+      onBack={navigation.goBack}
+      footer={
+        account.data && (
+          <Button
+            label={t('cash.submit')}
+            isDisabled={principal === undefined}
+            disabledReason={blockReason}
+            onPress={handleSubmit}
+          />
+        )
+      }
+    >
+      <OfflineNotice query={account} />
+      <QueryContent
+        query={account}
+        skeleton={
+          <>
+            <SkeletonHero />
+            <SkeletonCard />
+          </>
+        }
+      >
+        {({ availableCredit }) => (
+          <>
+            <CashAmountCard amount={amount} availableCredit={availableCredit} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

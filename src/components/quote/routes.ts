@@ -9,6 +9,10 @@ export type QuoteParamList = {
     principal: string;
     termMonths?: number;
     dealId?: string;
+    itemName?: string;
+    /** A cashier's request, which fixes the store, item and price. */
+    storeRequestCode?: string;
+    payoutAccountId?: string;
   };
   PurchaseCode: { loanId: string };
   Disclosure: { loanId: string };

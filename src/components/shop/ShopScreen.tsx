@@ -1,5 +1,131 @@
-import { Screen } from '../common';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebouncedValue, useRefresh } from '../../hooks';
+import type { TabScreenProps } from '../../navigation';
+import {
+  Button,
+  ChipRow,
+  EmptyState,
+  List,
+  Screen,
+  SearchField,
+  SkeletonList,
+  STORE_CATEGORIES,
+  type StoreCategory,
+} from '../common';
+import { OfflineNotice, QueryContent } from '../data';
+import { FeaturedDealCard } from './components/FeaturedDealCard';
+import { StoreRow } from './components/StoreRow';
+import { useOffersQuery, useStoresQuery } from './hooks/useStoreQueries';
 
-export function ShopScreen() {
-  return <Screen title="Shop">{null}</Screen>;
+const CATEGORY_FILTERS = ['all', ...STORE_CATEGORIES] as const;
+const MAX_SEARCH_LENGTH = 100;
+
+export function ShopScreen({ navigation }: TabScreenProps<'Shop'>) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [category, setCategory] = useState<StoreCategory | 'all'>('all');
+  const search = useDebouncedValue(
+    searchText.trim().slice(0, MAX_SEARCH_LENGTH)
+  );
+  const stores = useStoresQuery({
+    search: search || undefined,
+    category: category === 'all' ? undefined : category,
+  });
+  const offers = useOffersQuery();
+  const refresh = useRefresh(stores, offers);
+  const isFiltered = search !== '' || category !== 'all';
+  const featuredDeal = isFiltered ? undefined : offers.data?.deals[0];
+
+  const handleClearFilters = () => {
+    setSearchText('');
+    setCategory('all');
+  };
+
+  const emptyState = isFiltered ? (
+    <EmptyState
+      illustration="noResults"
+      title={t('shop.noMatches.title')}
+      message={t('shop.noMatches.message')}
+      actionLabel={t('shop.noMatches.action')}
+      onAction={handleClearFilters}
+    />
+  ) : (
+    <EmptyState
+      illustration="store"
+      title={t('shop.empty.title')}
+      message={t('shop.empty.message')}
+      actionLabel={t('shop.empty.action')}
+      onAction={() => navigation.navigate('CashLoan')}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('shop.title')}
+      isScrollable={false}
+      headerRight={
+        <Button
+          variant="tonal"
+          size="small"
+          icon={ScanLine}
+          label={t('shop.scanStoreQr')}
+          onPress={() => navigation.navigate('StoreScan')}
+        />
+      }
+      subheader={
+        <SearchField
+          label={t('shop.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+    >
+      <List
+        {...refresh}
+        isGrouped
+        items={stores.data ?? []}
+        getKey={(store) => store.id}
+        renderItem={(store) => (
+          <StoreRow
+            store={store}
+            onPress={() => navigation.navigate('Store', { storeId: store.id })}
+          />
+        )}
+        onEndReached={stores.loadMore}
+        isLoadingMore={stores.isFetchingNextPage}
+        header={
+          <>
+            <ChipRow
+              label={t('shop.category')}
+              options={CATEGORY_FILTERS.map((value) => ({
+                value,
+                label: t(`shop.categories.${value}`),
+              }))}
+              value={category}
+              onChange={setCategory}
+            />
+            <OfflineNotice query={stores} />
+            {featuredDeal && (
+              <FeaturedDealCard
+                deal={featuredDeal}
+                onPress={() =>
+                  navigation.navigate('Store', {
+                    storeId: featuredDeal.storeId,
+                    dealId: featuredDeal.id,
+                  })
+                }
+              />
+            )}
+          </>
+        }
+        empty={
+          <QueryContent query={stores} skeleton={<SkeletonList />}>
+            {() => emptyState}
+          </QueryContent>
+        }
+      />
+    </Screen>
+  );
 }

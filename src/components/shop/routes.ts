@@ -8,7 +8,7 @@ export const shopTab: TabRoute<'Shop'> = {
 };
 
 export type ShopParamList = {
-  Store: { storeId: string };
+  Store: { storeId: string; dealId?: string };
 };
 
 export const shopRoutes: FeatureRoutes<ShopParamList> = {

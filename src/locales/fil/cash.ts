@@ -1,3 +1,35 @@
 import type { cash as english } from '../en/cash';
 
-export const cash: typeof english = {};
+export const cash: typeof english = {
+  title: 'Cash loan',
+  amount: 'Magkano ang kailangan mo?',
+  slider: 'Halaga ng loan',
+  available: 'Hanggang {{amount}} ang puwede mong hiramin.',
+  example: 'Hulog kung {{months}}',
+  payoutAccount: 'Ipadala sa',
+  submit: 'Tingnan ang hulog',
+  accepted: 'Tinanggap ang loan',
+  arrival: {
+    instant: 'Karaniwang ilang minuto lang',
+    nextBankingDay: 'Hanggang sa susunod na banking day',
+  },
+  sending: {
+    title: 'Ipinapadala ang cash mo',
+    message: 'Puwede ka nang umalis dito. Sasabihan ka namin pagdating nito.',
+    step: 'Ipinapadala sa {{account}}',
+    action: 'Bumalik sa Home',
+  },
+  sent: {
+    title: 'Naipadala na ang cash mo',
+    message: 'Papaalalahanan ka namin bago ang bawat due date.',
+    step: 'Naipadala sa {{account}}',
+  },
+  failed: {
+    title: 'Hindi naipadala ang cash mo',
+    message:
+      'Cancelled na ang loan. Wala kang utang dito, at bumalik na ang limit mo.',
+    step: 'Hindi naipadala sa {{account}}',
+    retry: 'Subukan ulit',
+    checkAccounts: 'I-check ang mga account ko',
+  },
+};

@@ -1,3 +1,154 @@
 import type { quote as english } from '../en/quote';
 
-export const quote: typeof english = {};
+export const quote: typeof english = {
+  cashTitle: 'Cash loan mo',
+  purchaseTitle: 'Hulugan mo',
+  eachMonth: 'Hulog mo kada buwan',
+  term: 'Tagal ng hulugan',
+  months_one: '{{count}} buwan',
+  months_other: '{{count}} buwan',
+  forMonths: 'sa loob ng {{months}}',
+  forMonthsWithLast: 'sa loob ng {{months}} · huling hulog {{amount}}',
+  perMonth: '{{rate}} kada buwan',
+  priceHeld: 'Naka-hold {{time}}',
+  priceExpired: 'Expired na',
+  renew: 'Kumuha ng bagong presyo',
+  consent: 'Nabasa ko ang <disclosure>disclosure at terms</disclosure>',
+  consentLabel: 'Nabasa ko ang disclosure at terms',
+  consentRequired: 'Basahin ang disclosure, tapos i-check ang box.',
+  acceptCash: 'Tanggapin ang {{amount}}',
+  acceptPurchase: 'Tanggapin: {{amount}} kada buwan',
+  pinMessage:
+    '{{amount}} ang hulog mo kada buwan sa loob ng {{months}}. {{total}} lahat-lahat.',
+  rootedDevice:
+    'Rooted o jailbroken ang phone na ito, kaya hindi ligtas manghiram dito. Puwede mo pa ring tingnan at bayaran ang mga loan mo.',
+  nextPayment: 'Susunod na hulog',
+  viewLoan: 'Tingnan ang loan ko',
+  refusals: {
+    limit_exceeded: {
+      message: 'Hanggang {{amount}} ang puwede mong hiramin ngayon.',
+      action: 'Bumalik',
+    },
+    borrowing_overdue: {
+      message: 'Bayaran ang overdue, at makakahiram ka na ulit agad.',
+      action: 'Tingnan ang mga loan',
+    },
+    borrowing_frozen: {
+      message: 'Masasabi ng team namin kung bakit naka-pause ang paghiram.',
+      action: 'Mag-chat sa amin',
+    },
+    deletion_requested: {
+      message: 'Bawiin ang request na burahin ang data para makahiram ulit.',
+      action: 'Buksan ang Profile',
+    },
+  },
+  lines: {
+    youReceive: 'Matatanggap mo',
+    price: 'Presyo ng item',
+    cashPrice: 'Presyo kung cash',
+    loanAmount: 'Halaga ng loan',
+    downPayment: 'Down payment',
+    amountFinanced: 'Halagang inutang',
+    processingFee: 'Processing fee',
+    interest: 'Interest, {{rate}} kada buwan',
+    financeCharge: 'Finance charge',
+    netProceeds: 'Net proceeds',
+    effectiveRate: 'Effective rate',
+    effectiveMonthlyRate: 'Effective rate kada buwan',
+    effectiveYearlyRate: 'Effective rate kada taon',
+    dueAtStore: 'Babayaran sa tindahan',
+    totalRepayable: 'Kabuuang hulog',
+    totalCost: 'Kabuuang gastos',
+  },
+  schedule: {
+    title: 'Buong schedule',
+    range: '{{first}} hanggang {{last}}',
+    message: 'Walang late fee, at walang singil kapag maagang nagbayad.',
+  },
+  disclosure: {
+    title: 'Disclosure statement',
+    introduction:
+      'Sa ilalim ng Truth in Lending Act (RA 3765), karapatan mong makita muna ang buong gastos. Basahin itong mabuti bago tumanggap ng loan.',
+    cost: 'Magkano lahat',
+    parties: 'Tungkol sa loan na ito',
+    rights: 'Dapat mong malaman',
+    borrower: 'Nanghiram',
+    item: 'Item',
+    store: 'Tindahan',
+    quoteDate: 'Petsa',
+    acceptedAt: 'Tinanggap',
+    lender: 'Nagpahiram',
+    secRegistration: 'SEC registration',
+    certificateOfAuthority: 'Certificate of Authority',
+    address: 'Address',
+    email: 'Email',
+    columns: {
+      dueDate: 'Due date',
+      amountDue: 'Hulog',
+      principal: 'Principal',
+      interest: 'Interest',
+      balance: 'Natitira',
+    },
+    rowDetail:
+      'Interest {{interest}}\nPrincipal {{principal}}\nNatitira {{balance}}',
+    feeTiming: {
+      cash: 'Ibabawas ang processing fee sa cash na ipapadala namin. Hindi ito kasama sa buwanang hulog.',
+      installment:
+        'Sa tindahan binabayaran ang down payment at processing fee, kung mayroon. Hindi ito kasama sa buwanang hulog.',
+    },
+    noOtherCharges:
+      'Walang late fee, payment fee o multa sa maagang pagbabayad. Sagot ng nagpahiram ang stamp tax.',
+    earlyPayoff:
+      'Puwede mong bayaran nang buo kahit kailan, at hindi na sisingilin ang interest ng mga susunod na buwan. Sa cooling-off period, wala ka ring processing fee.',
+    readTerms: 'Basahin ang terms',
+    share: 'I-save o i-share',
+  },
+  purchase: {
+    title: 'Binili mo',
+    code: 'Purchase code',
+    qrLabel: 'QR code na i-scan ng cashier',
+    deadline: 'Valid hanggang {{time}}. Paglampas, libre itong maka-cancel.',
+    redeem: {
+      inStore: 'Ipakita ang code sa cashier',
+      online: 'Ilagay ang code sa checkout ng tindahan',
+    },
+    redeemed: 'Nasa tindahan na ang code mo',
+    handover: {
+      inStore: 'Kunin ang item mo',
+      online: 'Ipapadala ng tindahan ang item',
+    },
+    nothingDue: 'Walang babayaran sa tindahan',
+    dueAtStore: 'Magbayad ng {{amount}} sa tindahan para sa down at fee',
+    openCheckout: 'Buksan ang checkout',
+    checkoutFailed:
+      'Hindi namin mabuksan ang site ng tindahan. Kopyahin ang code at ikaw na ang magbukas.',
+    backToShop: 'Bumalik sa Shop',
+    cancel: {
+      action: 'I-cancel ang pagbili',
+      title: 'I-cancel ang pagbiling ito?',
+      message: 'Wala itong bayad, at babalik agad ang limit mo.',
+      confirm: 'Oo, i-cancel',
+      keep: 'Huwag na',
+    },
+    handedOver: {
+      inStore: 'Sa iyo na!',
+      online: 'Padating na!',
+      message:
+        'Kinumpirma na ng {{store}} ang binili mo. Papaalalahanan ka namin bago ang bawat due date.',
+    },
+    cancelled: {
+      title: 'Na-cancel ang pagbili',
+      borrower: 'Wala kang utang dito, at bumalik na ang limit mo.',
+      cashier:
+        'Kinansela ito ng tindahan. Wala kang utang dito, at bumalik na ang limit mo.',
+      expired:
+        'Hindi ito nakuha sa loob ng 7 araw. Wala kang utang dito, at bumalik na ang limit mo.',
+    },
+    returned: {
+      title: 'Naisauli ang item',
+      message: 'Cancelled na ang loan, at bumalik na ang limit mo.',
+      storeRefund: 'Ibabalik ng tindahan',
+      walletRefund: 'Napunta sa wallet mo',
+    },
+  },
+};

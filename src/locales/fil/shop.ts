@@ -1,3 +1,66 @@
 import type { shop as english } from '../en/shop';
 
-export const shop: typeof english = {};
+export const shop: typeof english = {
+  title: 'Shop',
+  search: 'Maghanap ng tindahan',
+  scanStoreQr: 'I-scan ang QR',
+  category: 'Kategorya',
+  fromRate: 'Mula {{rate}}',
+  categories: {
+    all: 'Lahat',
+    appliances: 'Appliances',
+    gadgets: 'Gadgets',
+    computers: 'Computers',
+    furniture: 'Furniture',
+    bikes: 'Bike',
+    cooling: 'Aircon',
+    other: 'Iba pa',
+  },
+  channels: {
+    inStore: 'Sa tindahan',
+    online: 'Online',
+    both: 'May online din',
+  },
+  deal: {
+    zeroInterest: '0% interest',
+    monthlyRate: '{{rate}} kada buwan',
+    noDownPayment: 'walang down',
+    downPayment: '{{rate}} na down',
+    terms_one: 'Hulugan nang {{terms}} buwan',
+    terms_other: 'Hulugan nang {{terms}} buwan',
+    priceRange: 'Para sa item na {{min}} hanggang {{max}}',
+    until: 'Hanggang {{date}}',
+  },
+  noMatches: {
+    title: 'Walang nahanap na tindahan',
+    message: 'I-check ang spelling, o maghanap ng item gaya ng "aircon".',
+    action: 'Ipakita lahat',
+  },
+  empty: {
+    title: 'Wala pang partner na tindahan',
+    message: 'Magagamit ang cash loan kahit saang tindahan.',
+    action: 'Kumuha ng cash',
+  },
+  offers: {
+    title: 'Mga offer para sa iyo',
+    maxTerm_one: 'Hanggang {{count}} buwan',
+    maxTerm_other: 'Hanggang {{count}} buwan',
+    cash: 'Cash loan',
+  },
+  store: {
+    title: 'Bumili nang hulugan',
+    tagline: 'Hindi kailangan ng credit card',
+    itemName: 'Ano ang bibilhin mo? (optional)',
+    itemNamePlaceholder: 'Pangalan ng item',
+    price: 'Presyo',
+    priceOutsideDeal:
+      'Para sa item na {{min}} hanggang {{max}} ang deal na ito.',
+    deals: 'Pumili ng deal',
+    submit: 'Tingnan ang hulog',
+    noDeals: {
+      title: 'Walang deal sa ngayon',
+      message: 'Walang hulugan sa tindahang ito ngayong araw.',
+      action: 'Tumingin sa iba',
+    },
+  },
+};

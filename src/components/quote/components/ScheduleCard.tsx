@@ -1,0 +1,74 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../../types';
+import { formatPeso, useDateFormatter } from '../../../utils';
+import {
+  Button,
+  DetailRow,
+  Divider,
+  ListCard,
+  ListRow,
+  Sheet,
+} from '../../common';
+
+interface ScheduleCardProps {
+  pricing: Schemas['Pricing'];
+  /** The preview's dates, of which the term uses the first. */
+  dueDates: string[];
+}
+
+export function ScheduleCard({ pricing, dueDates }: ScheduleCardProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const [isOpen, setIsOpen] = useState(false);
+  const dates = dueDates.slice(0, pricing.termMonths).map(formatDate);
+  const handleClose = () => setIsOpen(false);
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon={CalendarDays}
+          title={t('quote.schedule.title')}
+          subtitle={
+            dates.length === 1
+              ? dates[0]
+              : t('quote.schedule.range', {
+                  first: dates[0],
+                  last: dates.at(-1),
+                })
+          }
+          onPress={() => setIsOpen(true)}
+        />
+      </ListCard>
+      <Sheet
+        isVisible={isOpen}
+        title={t('quote.schedule.title')}
+        message={t('quote.schedule.message')}
+        onClose={handleClose}
+        footer={<Button label={t('common.done')} onPress={handleClose} />}
+      >
+        <ListCard hasDividers={false}>
+          {dates.map((date, index) => (
+            <DetailRow
+              key={date}
+              label={`${index + 1}.  ${date}`}
+              value={formatPeso(
+                index === dates.length - 1
+                  ? pricing.lastInstallment
+                  : pricing.monthlyInstallment
+              )}
+            />
+          ))}
+          <Divider />
+          <DetailRow
+            isTotal
+            label={t('quote.lines.totalRepayable')}
+            value={formatPeso(pricing.totalRepayable)}
+          />
+        </ListCard>
+      </Sheet>
+    </>
+  );
+}
