@@ -6,6 +6,7 @@ use gaan_server::{
     borrower::{BorrowerTransaction, open_credit_account},
     domain::{identifier::mask_identifier, money::Money, phone::MobileNumber, pricing::Grade},
     http::{ApiError, ApiResult},
+    kyc::hash_id_number,
     ledger::{Account, EntryKind, JournalEntry},
     payout_account::{Institution, PayoutAccountInput, insert_payout_account},
 };
@@ -148,7 +149,7 @@ async fn insert_profile(
     .bind(user_id)
     .bind(QUEZON_CITY_CODE)
     .bind(app.secrets.encrypt_text(id_number)?)
-    .bind(app.secrets.hash_for_lookup("id_number", id_number))
+    .bind(hash_id_number(&app.secrets, id_number))
     .bind(mask_identifier(id_number))
     .bind(grade)
     .bind(app.now())

@@ -1,5 +1,6 @@
 //! The Gaan server with fake providers, seed data and the `/dev` routes. The API tests use it too.
 
+pub mod applicants;
 pub mod borrowers;
 pub mod cashier;
 pub mod database;

@@ -7,6 +7,7 @@ pub mod display_name;
 pub mod flexi;
 pub mod identifier;
 pub mod kyc;
+pub mod language;
 pub mod loan;
 pub mod money;
 pub mod payment_method;

@@ -16,6 +16,14 @@ pub const CREDIT_LIMIT_STEP: Money = Money::from_pesos(500);
 pub const MAX_CREDIT_LIMIT: Money = Money::from_pesos(150_000);
 pub const SECURITY_HOLD: TimeDelta = TimeDelta::hours(24);
 
+// Scorecard
+pub const SCORE_HIGH_INCOME: Money = Money::from_pesos(30_000);
+pub const SCORE_MIDDLE_INCOME: Money = Money::from_pesos(15_000);
+pub const SCORE_MIN_PRIME_AGE: u32 = 25;
+pub const SCORE_MAX_PRIME_AGE: u32 = 60;
+pub const SCORE_GRADE_A_POINTS: u32 = 5;
+pub const SCORE_GRADE_B_POINTS: u32 = 3;
+
 // Pricing
 pub const MAX_MONTHLY_RATE: Rate = Rate::from_basis_points(690);
 pub const CASH_BASE_RATE: Rate = MAX_MONTHLY_RATE;

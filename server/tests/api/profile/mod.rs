@@ -1,0 +1,4 @@
+mod legal;
+mod payout_accounts;
+mod pin;
+mod settings;
