@@ -25,6 +25,7 @@ pub fn describe_feature() -> Feature {
     Feature::default()
         .with_error_codes(errors::ERROR_CODES)
         .with_routes(routes!(routes::get_localities))
+        .with_routes(routes!(routes::check_kyc_fields))
         .with_routes(routes!(routes::get_kyc_result, routes::submit_kyc))
         .with_routes(routes!(routes::upload_kyc_photo).layer(build_upload_limit()))
 }

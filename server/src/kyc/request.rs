@@ -59,9 +59,7 @@ pub(super) struct NormalizedFields {
 impl ApplicationRequest {
     /// Reports the first invalid field, in the order of the form's steps.
     pub(super) fn validate(&self, business_date: NaiveDate) -> ApiResult<NormalizedFields> {
-        let full_name = parse_full_name(&self.full_name).ok_or_else(|| {
-            FULL_NAME_INVALID.for_field("fullName", "fullName is not two or more words of letters")
-        })?;
+        let full_name = validate_full_name(&self.full_name)?;
         if self.birth_date.year() < MIN_BIRTH_YEAR || self.birth_date > business_date {
             let detail = format!("birthDate is not between {MIN_BIRTH_YEAR} and {business_date}");
             return Err(BIRTH_DATE_INVALID.for_field("birthDate", detail));
@@ -83,7 +81,7 @@ impl ApplicationRequest {
         Ok(NormalizedFields {
             full_name,
             employer: self.validate_employer()?,
-            id_number: self.validate_id_number()?,
+            id_number: validate_id_number(self.id_type, &self.id_number)?,
             payout_account: self.payout_account.validate()?,
         })
     }
@@ -100,14 +98,51 @@ impl ApplicationRequest {
         }
         Ok(employer)
     }
+}
 
-    fn validate_id_number(&self) -> ApiResult<String> {
-        parse_id_number(self.id_type, &self.id_number).map_err(|error| {
-            let code = match error {
-                ParseIdNumberError::Malformed => ID_NUMBER_INVALID,
-                ParseIdNumberError::PhilsysNumber => ID_NUMBER_IS_PSN,
-            };
-            code.for_field("idNumber", error.to_string())
-        })
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct IdInput {
+    id_type: IdType,
+    id_number: String,
+}
+
+/// Any of the form's fields that have a format.
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct FieldCheck {
+    full_name: Option<String>,
+    id: Option<IdInput>,
+    payout_account: Option<PayoutAccountInput>,
+}
+
+impl FieldCheck {
+    pub(super) fn validate(&self) -> ApiResult<()> {
+        if let Some(full_name) = &self.full_name {
+            validate_full_name(full_name)?;
+        }
+        if let Some(id) = &self.id {
+            validate_id_number(id.id_type, &id.id_number)?;
+        }
+        if let Some(payout_account) = &self.payout_account {
+            payout_account.validate()?;
+        }
+        Ok(())
     }
+}
+
+fn validate_full_name(text: &str) -> ApiResult<String> {
+    parse_full_name(text).ok_or_else(|| {
+        FULL_NAME_INVALID.for_field("fullName", "fullName is not two or more words of letters")
+    })
+}
+
+fn validate_id_number(id_type: IdType, text: &str) -> ApiResult<String> {
+    parse_id_number(id_type, text).map_err(|error| {
+        let code = match error {
+            ParseIdNumberError::Malformed => ID_NUMBER_INVALID,
+            ParseIdNumberError::PhilsysNumber => ID_NUMBER_IS_PSN,
+        };
+        code.for_field("idNumber", error.to_string())
+    })
 }

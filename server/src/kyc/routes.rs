@@ -1,12 +1,12 @@
-use axum::extract::State;
+use axum::{extract::State, http::StatusCode};
 use chrono::{DateTime, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    ApplicationRequest, KycPhotoKind, KycPhotoResult, find_application, save_kyc_photo,
-    submit_application,
+    ApplicationRequest, KycPhotoKind, KycPhotoResult, find_application, request::FieldCheck,
+    save_kyc_photo, submit_application,
 };
 use crate::{
     AppState,
@@ -32,6 +32,17 @@ pub async fn get_localities(_: Borrower) -> Json<ProvinceList> {
     Json(ProvinceList {
         items: list_provinces(),
     })
+}
+
+/// Checks the format of one step's fields. It stores and looks up nothing.
+#[utoipa::path(post, path = "/kyc/check", tag = "kyc", security(("borrower" = [])),
+    request_body = FieldCheck, responses((status = NO_CONTENT)))]
+pub async fn check_kyc_fields(
+    _: Borrower,
+    Json(fields): Json<FieldCheck>,
+) -> ApiResult<StatusCode> {
+    fields.validate()?;
+    Ok(StatusCode::NO_CONTENT)
 }
 
 #[derive(Serialize, ToSchema)]

@@ -185,3 +185,14 @@ async fn id_and_account_numbers_are_not_stored_as_plain_text() {
     .unwrap();
     assert!(!stored.contains("1234567890123456") && !stored.contains("9175550142"));
 }
+
+#[tokio::test]
+async fn step_check_applies_same_format_rules() {
+    let app = TestApp::start().await;
+    let client = app.sign_in("09171234567").await;
+    let id = json!({ "idType": "passport", "idNumber": "12345" });
+    client
+        .post("/kyc/check", json!({ "id": id }))
+        .await
+        .assert_error(422, "id_number_invalid");
+}
