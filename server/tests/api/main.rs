@@ -7,6 +7,7 @@ mod chat;
 mod checkout;
 mod credit_line;
 mod disbursement;
+mod downtime;
 mod flexi;
 mod http;
 mod jobs;
