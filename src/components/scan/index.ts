@@ -1,1 +1,2 @@
+export { ScannerView } from './components/ScannerView';
 export type { ScanParamList } from './routes';
