@@ -1,12 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { updateDeviceState, useDeviceState } from '../../device/deviceStore';
 import { Section } from '../controls';
+import { devApi } from '../devApi';
+
+interface SampleCode {
+  id: string;
+  label: string;
+  payload: string;
+}
+
+function CodeButtons({ path }: { path: string }) {
+  const { data, refetch } = useQuery({
+    queryKey: [path],
+    queryFn: () => devApi.get<{ items: SampleCode[] }>(path),
+  });
+  const showCode = (payload: string) => {
+    updateDeviceState({ qrPayload: payload });
+    // The fixed-amount sample can be paid once, so the next one must be new.
+    void refetch();
+  };
+  return (
+    <div className="row">
+      {data?.items.map(({ id, label, payload }) => (
+        <button key={id} onClick={() => showCode(payload)}>
+          {label}
+        </button>
+      ))}
+    </div>
+  );
+}
 
 export function QrSection() {
   const [payload, setPayload] = useState('');
   const { qrPayload } = useDeviceState();
   return (
     <Section title="QR code">
+      <CodeButtons path="/dev/qr-codes" />
+      <CodeButtons path="/dev/store-codes" />
       <div className="row">
         <input
           aria-label="QR payload"

@@ -1,5 +1,7 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { FeatureRoutes } from '../../navigation/types';
-import { CheckoutScreen } from './CheckoutScreen';
+import { CashierTabs, type CashierTabParamList } from './CashierTabs';
+import { SaleScreen } from './SaleScreen';
 import { StoreRequestScreen } from './StoreRequestScreen';
 import { StoreScanScreen } from './StoreScanScreen';
 
@@ -10,14 +12,17 @@ export type CheckoutParamList = {
 
 export const checkoutRoutes: FeatureRoutes<CheckoutParamList> = {
   StoreScan: { component: StoreScanScreen },
-  StoreRequest: { component: StoreRequestScreen, path: 'store-requests/:code' },
+  StoreRequest: { component: StoreRequestScreen, path: 'store-request/:code' },
 };
 
 export type CashierParamList = {
-  Checkout: undefined;
+  CashierTabs: NavigatorScreenParams<CashierTabParamList> | undefined;
+  /** `isRepeatRedemption` warns that the purchase code was used before. */
+  Sale: { saleId: string; isRepeatRedemption?: boolean };
 };
 
 /** The first route is the role's first screen. */
 export const cashierRoutes: FeatureRoutes<CashierParamList> = {
-  Checkout: { component: CheckoutScreen },
+  CashierTabs: { component: CashierTabs },
+  Sale: { component: SaleScreen },
 };

@@ -1,8 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks';
-import type { ScreenProps } from '../../navigation';
+import { useOpenTab, type ScreenProps } from '../../navigation';
 import { formatPeso } from '../../utils';
 import { EmptyState, ListRow, Screen } from '../common';
 import { useAccountQuery, useBorrowingBlock } from '../home';
@@ -15,7 +14,7 @@ const STORE_REQUEST_LINK = /^gaan:\/\/store-request\/(\w+)$/;
 
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const openTab = useOpenTab();
   const borrowingBlock = useBorrowingBlock();
   const account = useAccountQuery().data;
   const decodeScan = useDecodeScanMutation();
@@ -51,7 +50,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
         />
       }
     >
-      {isOnline && borrowingBlock === null ? (
+      {borrowingBlock === null ? (
         <ScannerView
           hint={t('scan.hint')}
           isBusy={decodeScan.isPending}
@@ -61,9 +60,11 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
       ) : (
         <StaticBody>
           <EmptyState
-            illustration={borrowingBlock ? 'lock' : 'offline'}
-            title={t(borrowingBlock ? 'scan.blocked' : 'common.offline.title')}
-            message={borrowingBlock ?? t('scan.offlineMessage')}
+            illustration="lock"
+            title={t('scan.blocked')}
+            message={borrowingBlock}
+            actionLabel={t('scan.seeLoans')}
+            onAction={() => openTab('Loans')}
           />
         </StaticBody>
       )}

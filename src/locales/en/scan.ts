@@ -5,6 +5,7 @@ export const scan = {
   blocked: 'Scan to Pay is paused',
   offlineMessage: "The scanner turns on as soon as you're back online.",
   scanAgain: 'Scan again',
+  seeLoans: 'See my loans',
   payAmount: 'Pay {{amount}}',
   storeFee: "Store's fee",
   billDue: 'Bill due',

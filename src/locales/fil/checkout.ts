@@ -1,3 +1,143 @@
 import type { checkout as english } from '../en/checkout';
 
-export const checkout: typeof english = {};
+export const checkout: typeof english = {
+  title: 'Checkout',
+  expiresIn: 'Mag-e-expire sa {{time}}',
+  tabs: {
+    newSale: 'Magbenta',
+    redeem: 'I-redeem',
+    sales: 'Benta',
+    account: 'Account',
+  },
+  code: {
+    type: 'I-type ang code',
+    label: 'Code',
+    hint: 'Ang 8 letra at numero sa ilalim ng QR.',
+  },
+  storeScan: {
+    title: 'Bumili sa tindahan',
+    hint: 'Itapat sa Gaan QR ng cashier',
+  },
+  request: {
+    title: 'Pumili ng plan',
+    term: 'Ilang buwan?',
+    deals: 'Mga deal ng tindahan',
+    perMonth: '{{amount}} kada buwan',
+    rate: '{{rate}} interes kada buwan',
+    cheapest: 'Pinakamura',
+    dueAtStore: 'Bayad sa tindahan ngayon',
+    totalCost: 'Kabuuang gastos',
+    seePlan: 'Tingnan ang plan ko',
+    unavailable: 'Hindi na puwede ang bentang ito',
+    noDeals:
+      'Wala nang deal ang tindahan para sa presyong ito. Magtanong sa cashier.',
+  },
+  newSale: {
+    item: 'Item',
+    itemExample: 'Refrigerator, 7 cu ft',
+    itemRequired: 'Ilagay ang pangalan ng item.',
+    price: 'Presyo',
+    showQr: 'Ipakita ang QR',
+    guideTitle: 'Magbenta nang hulugan',
+    guideMessage:
+      'I-i-scan ng customer ang QR mo at pipili ng plan. Makikita mo ang sisingilin bago mo ibigay ang item.',
+  },
+  redeem: {
+    title: 'Mag-redeem ng code',
+    hint: 'Itapat sa purchase QR ng customer',
+  },
+  statuses: {
+    waiting: 'Hinihintay ang scan',
+    choosing: 'Pumipili ng plan',
+    accepted: 'Puwede nang i-release',
+    handed_over: 'Tapos na',
+    expired: 'Expired na',
+    cancelled: 'Kinansela',
+    returned: 'Isinauli',
+  },
+  steps: {
+    created: 'Nagawa ang QR',
+    waiting: 'Hinihintay mag-scan ang customer',
+    howToScan: 'Sa Gaan app, mula sa Shop',
+    choosing: 'Pumipili ng plan ang customer',
+    scannedAt: 'Na-scan nang {{time}}',
+    accepted: 'Tinanggap ng customer ang plan',
+    redeemed: 'Na-redeem ang code',
+    afterAcceptance: 'Kapag tinanggap na ang loan',
+  },
+  sale: {
+    headlines: {
+      accepted: 'Singilin sa customer',
+      returned: 'I-refund sa customer',
+    },
+    qrLabel: 'QR code ng bentang ito',
+    unnamedItem: 'Item',
+    customer: 'Customer',
+    downPayment: 'Down payment',
+    processingFee: 'Processing fee',
+    gaanSends: 'Ipapadala ng Gaan sa inyo',
+    storeOwes: 'Ibabalik ninyo sa Gaan',
+    code: 'Purchase code',
+    returnUntil: 'Puwedeng isauli hanggang',
+    repeatRedemption:
+      'Nagamit na dati ang code na ito. Tingnan muna ang status bago mag-release.',
+  },
+  handover: {
+    step: 'Ibigay ang item',
+    done: 'Naibigay ang item',
+    action: 'Kumpirmahing naibigay',
+    title: 'Ibibigay na ang item?',
+    message:
+      'Singilin muna ng {{dueAtStore}} si {{name}}. Magpapadala ang Gaan ng {{netProceeds}} sa tindahan, at magsisimula na ang loan.',
+    messageWithoutCash:
+      'Walang sisingilin kay {{name}}. Magpapadala ang Gaan ng {{netProceeds}} sa tindahan, at magsisimula na ang loan.',
+    confirm: 'Oo, naibigay na',
+  },
+  dispatch: {
+    step: 'Ipadala ang item',
+    done: 'Naipadala ang item',
+    action: 'Kumpirmahing naipadala',
+    title: 'Naipadala na ba ang item?',
+    message:
+      'Siguraduhing nagbayad ng {{dueAtStore}} si {{name}}. Magpapadala ang Gaan ng {{netProceeds}} sa tindahan, at magsisimula na ang loan.',
+    messageWithoutCash:
+      'Walang sisingilin kay {{name}}. Magpapadala ang Gaan ng {{netProceeds}} sa tindahan, at magsisimula na ang loan.',
+    confirm: 'Oo, naipadala na',
+  },
+  cancellation: {
+    action: 'Kanselahin ang benta',
+    title: 'Kakanselahin ang benta?',
+    message:
+      'Hindi na gagana ang code, at walang utang ang customer. Kung nasingil mo na ang {{dueAtStore}}, ibalik ito.',
+    messageWithoutCash:
+      'Hindi na gagana ang code, at walang utang ang customer.',
+    confirm: 'Oo, kanselahin',
+  },
+  return: {
+    action: 'Itala ang pagsasauli',
+    title: 'Isinasauli ang buong item?',
+    message:
+      'I-refund ang {{dueAtStore}} kay {{name}}. Kakanselahin ang loan niya, at ibabalik ng tindahan sa Gaan ang {{netProceeds}}. Hindi na ito mababawi.',
+    messageWithoutCash:
+      'Walang ire-refund kay {{name}}. Kakanselahin ang loan niya, at ibabalik ng tindahan sa Gaan ang {{netProceeds}}. Hindi na ito mababawi.',
+    confirm: 'Oo, itala',
+  },
+  sales: {
+    today: 'Ngayong araw',
+    previousDay: 'Nakaraang araw',
+    nextDay: 'Susunod na araw',
+    saleCount_one: '{{count}} natapos na benta',
+    saleCount_other: '{{count}} natapos na benta',
+    collected: 'Nasingil sa tindahan',
+    emptyTitle: 'Walang benta sa araw na ito',
+    emptyMessage: 'Lalabas dito ang bawat QR at na-redeem na code.',
+  },
+  account: {
+    cashier: 'Cashier',
+    language: 'Wika',
+    signOut: 'Mag-sign out',
+    signOutTitle: 'Magsa-sign out?',
+    signOutMessage: 'Naka-save pa rin ang mga benta ng tindahan.',
+    signOutConfirm: 'Oo, mag-sign out',
+  },
+};

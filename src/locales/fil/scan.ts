@@ -7,6 +7,7 @@ export const scan: typeof english = {
   blocked: 'Naka-pause ang Scan to Pay',
   offlineMessage: 'Bubukas ang scanner pagbalik ng internet mo.',
   scanAgain: 'Mag-scan ulit',
+  seeLoans: 'Tingnan ang mga loan ko',
   payAmount: 'Bayaran ang {{amount}}',
   storeFee: 'Fee ng tindahan',
   billDue: 'Due ng bill',

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePermission } from '../../../hooks';
+import { useIsOnline, usePermission } from '../../../hooks';
 import { useServices } from '../../../services';
 import { Button, EmptyState, ErrorState, useToast } from '../../common';
 import { StaticBody } from './StaticBody';
@@ -12,6 +12,7 @@ export function ScannerView(props: Omit<ViewfinderProps, 'onError'>) {
   const { permissions } = useServices();
   const { showToast } = useToast();
   const { status, wasRefused, requestPermission } = usePermission('camera');
+  const isOnline = useIsOnline();
   const [hasFailed, setHasFailed] = useState(false);
 
   const openSettings = () => {
@@ -20,6 +21,17 @@ export function ScannerView(props: Omit<ViewfinderProps, 'onError'>) {
       .catch(() => showToast(t('scan.camera.settingsFailed')));
   };
 
+  if (!isOnline) {
+    return (
+      <StaticBody>
+        <EmptyState
+          illustration="offline"
+          title={t('common.offline.title')}
+          message={t('scan.offlineMessage')}
+        />
+      </StaticBody>
+    );
+  }
   if (status === null) {
     return null;
   }

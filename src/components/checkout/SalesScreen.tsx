@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRefresh } from '../../hooks';
+import { getToneColorName } from '../../theme';
+import type { Schemas } from '../../types';
+import { formatPeso, useDateFormatter } from '../../utils';
+import { EmptyState, List, ListRow, Screen, SkeletonList } from '../common';
+import { OfflineNotice, QueryContent } from '../data';
+import { DaySummary } from './components/DaySummary';
+import { StoreName } from './components/StoreName';
+import { useSalesQuery, useSalesSummaryQuery } from './hooks/useSaleQueries';
+import { SALE_STATUS_TONES } from './utils/saleStatus';
+
+export function SalesScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [daysAgo, setDaysAgo] = useState(0);
+  const sales = useSalesQuery(daysAgo);
+  const summary = useSalesSummaryQuery(daysAgo);
+  const refresh = useRefresh(sales, summary);
+
+  return (
+    <Screen
+      title={t('checkout.tabs.sales')}
+      headerRight={<StoreName />}
+      isScrollable={false}
+    >
+      <List
+        isGrouped
+        items={sales.data ?? []}
+        getKey={({ id }) => id}
+        renderItem={(sale) => <SaleRow sale={sale} />}
+        onEndReached={sales.loadMore}
+        isLoadingMore={sales.isFetchingNextPage}
+        {...refresh}
+        header={
+          <>
+            <OfflineNotice query={sales} />
+            <DaySummary
+              daysAgo={daysAgo}
+              summary={summary.data}
+              isLoading={summary.isLoading}
+              onChangeDay={setDaysAgo}
+            />
+          </>
+        }
+        empty={
+          <QueryContent query={sales} skeleton={<SkeletonList />}>
+            {() => (
+              <EmptyState
+                isCompact
+                illustration="store"
+                title={t('checkout.sales.emptyTitle')}
+                message={t('checkout.sales.emptyMessage')}
+                actionLabel={t('checkout.tabs.newSale')}
+                onAction={() =>
+                  navigation.navigate('CashierTabs', { screen: 'NewSale' })
+                }
+              />
+            )}
+          </QueryContent>
+        }
+      />
+    </Screen>
+  );
+}
+
+function SaleRow({ sale }: { sale: Schemas['Sale'] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const time = useDateFormatter().formatTime(sale.createdAt);
+  const itemName = sale.itemName ?? t('checkout.sale.unnamedItem');
+  return (
+    <ListRow
+      title={sale.customerName ? `${itemName} · ${sale.customerName}` : itemName}
+      subtitle={`${t(`checkout.statuses.${sale.status}`)} · ${time}`}
+      subtitleColor={getToneColorName(SALE_STATUS_TONES[sale.status])}
+      value={formatPeso(sale.price)}
+      onPress={() => navigation.navigate('Sale', { saleId: sale.id })}
+    />
+  );
+}
