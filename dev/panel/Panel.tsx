@@ -7,6 +7,7 @@ import { PhotosSection } from './sections/PhotosSection';
 import { PurchasesSection } from './sections/PurchasesSection';
 import { QrSection } from './sections/QrSection';
 import { RemindersSection } from './sections/RemindersSection';
+import { RefundsSection } from './sections/RefundsSection';
 import { SettlementSection } from './sections/SettlementSection';
 import { SmsSection } from './sections/SmsSection';
 
@@ -40,6 +41,7 @@ export function Panel({ onRestart }: PanelProps) {
         <PurchasesSection />
         <GatewaySection />
         <QrSection />
+        <RefundsSection />
         <PhotosSection />
         <DeviceSection onRestart={onRestart} />
       </aside>

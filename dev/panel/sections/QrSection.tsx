@@ -11,19 +11,14 @@ interface SampleCode {
 }
 
 function CodeButtons({ path }: { path: string }) {
-  const { data, refetch } = useQuery({
+  const { data } = useQuery({
     queryKey: [path],
     queryFn: () => devApi.get<{ items: SampleCode[] }>(path),
   });
-  const showCode = (payload: string) => {
-    updateDeviceState({ qrPayload: payload });
-    // The fixed-amount sample can be paid once, so the next one must be new.
-    void refetch();
-  };
   return (
     <div className="row">
       {data?.items.map(({ id, label, payload }) => (
-        <button key={id} onClick={() => showCode(payload)}>
+        <button key={id} onClick={() => updateDeviceState({ qrPayload: payload })}>
           {label}
         </button>
       ))}

@@ -1,0 +1,161 @@
+import type { AppDriver, ServerDriver } from '../e2e/support/index.ts';
+import {
+  createCreditPurchase,
+  fetchSamplePayload,
+  openScanner,
+} from '../e2e/support/scan.ts';
+import { defineScreens } from './catalogue.ts';
+
+interface Context {
+  app: AppDriver;
+  server: ServerDriver;
+}
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+async function scanSample({ app, server }: Context, id: string) {
+  const borrower = await server.createApprovedBorrower();
+  await openScanner(app, borrower);
+  await app.showQrCode(await fetchSamplePayload(server, id));
+  return borrower;
+}
+
+async function openPinSheet(context: Context) {
+  const borrower = await scanSample(context, 'merchant');
+  await context.app.getField('Amount').fill('500');
+  await context.app.getButton('Pay ₱500.00').click();
+  await context.app.getText('Enter your PIN').waitFor();
+  return borrower;
+}
+
+/** A failed, a paid and a partly refunded purchase. */
+async function createHistory(server: ServerDriver) {
+  const borrower = await server.createApprovedBorrower();
+  const failedId = await createCreditPurchase(server, borrower, {
+    amount: '180.00',
+    sampleId: 'tip',
+    status: 'failed',
+  });
+  await createCreditPurchase(server, borrower);
+  const refundedId = await createCreditPurchase(server, borrower, {
+    amount: '2000.00',
+    sampleId: 'fee',
+  });
+  const refund = { purchaseId: refundedId, amount: '300.00' };
+  await server.post('/dev/gateway/refunds', refund);
+  return { borrower, failedId, refundedId };
+}
+
+async function openCreditLine({ app, server }: Context, dayCount = 0) {
+  const { borrower } = await createHistory(server);
+  await server.advanceClock(dayCount * DAY_MS);
+  await app.openSignedIn(borrower, { link: 'gaan://credit-line' });
+}
+
+function describeProblem(id: string) {
+  return async (context: Context) => {
+    await scanSample(context, id);
+    await context.app.getButton('Scan again').waitFor();
+  };
+}
+
+function describeDevice(
+  device: NonNullable<Parameters<typeof openScanner>[2]>['device'],
+  expectedText: string
+) {
+  return async ({ app, server }: Context) => {
+    const borrower = await server.createApprovedBorrower();
+    await app.openSignedIn(borrower, { link: 'gaan://scan', device });
+    await app.getText(expectedText).waitFor();
+  };
+}
+
+defineScreens('scan', {
+  'camera-notice': describeDevice({}, 'Allow camera'),
+  'camera-blocked': describeDevice({ cameraPermission: 'blocked' }, 'Open Settings'),
+  'offline': describeDevice({ network: 'airplane' }, "You're offline"),
+  'rooted': describeDevice({ isRooted: true }, 'Scan to Pay is paused'),
+  'scanner': async ({ app, server }) => {
+    await openScanner(app, await server.createApprovedBorrower());
+    await app.getButton('Turn on the flashlight').waitFor();
+  },
+  'personal-code': describeProblem('personal'),
+  'foreign-code': describeProblem('foreign'),
+  'damaged-code': describeProblem('damaged'),
+  'pay-fixed': async (context) => {
+    await scanSample(context, 'fixed');
+    await context.app.getText('Set by the store').waitFor();
+  },
+  'pay-fee-over-limit': async (context) => {
+    await scanSample(context, 'fee');
+    await context.app.getField('Amount').fill('48,000');
+    await context.app.getButton('Pay ₱48,720.00').waitFor();
+  },
+  'pay-tip-error': async (context) => {
+    await scanSample(context, 'tip');
+    await context.app.getField('Amount').fill('180,50');
+    await context.app.getButton('Pay').click();
+  },
+  'pay-pin': async (context) => {
+    await openPinSheet(context);
+  },
+  'receipt-pending': async (context) => {
+    const { pin } = await openPinSheet(context);
+    await context.server.post('/dev/settings', { autoDisburse: false });
+    await context.app.enterPin(pin);
+    await context.app.getText('Paying the store…').waitFor();
+  },
+  'receipt-paid': async (context) => {
+    await context.server.post('/dev/settings', { autoDisburse: true });
+    await context.app.enterPin((await openPinSheet(context)).pin);
+    await context.app.getText('Paid').waitFor();
+  },
+  'receipt-failed': async ({ app, server }) => {
+    const { borrower, failedId } = await createHistory(server);
+    await app.openSignedIn(borrower, { link: `gaan://purchases/${failedId}` });
+    await app.getText("It didn't go through").waitFor();
+  },
+  'receipt-refunded': async ({ app, server }) => {
+    const { borrower, refundedId } = await createHistory(server);
+    await app.openSignedIn(borrower, { link: `gaan://purchases/${refundedId}` });
+    await app.getText('Partly refunded').waitFor();
+  },
+  'credit-line': async (context) => {
+    await openCreditLine(context);
+    await context.app.getText('Kape Tayo').waitFor();
+  },
+  'credit-line-offline': async (context) => {
+    await openCreditLine(context);
+    await context.app.getText('Kape Tayo').waitFor();
+    await context.app.setDevice({ network: 'airplane' });
+  },
+  'credit-line-empty': async ({ app, server }) => {
+    const borrower = await server.createApprovedBorrower();
+    await app.openSignedIn(borrower, { link: 'gaan://credit-line' });
+    await app.getText('No purchases yet').waitFor();
+  },
+  'credit-line-loading': async ({ app, server }) => {
+    await app.page.route('**/credit-line{,/**}', () => undefined);
+    const borrower = await server.createApprovedBorrower();
+    await app.openSignedIn(borrower, { link: 'gaan://credit-line' });
+    await app.getText('This month').waitFor();
+  },
+  'credit-line-error': async ({ app, server }) => {
+    await app.page.route('**/credit-line{,/**}', (route) =>
+      route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } })
+    );
+    const borrower = await server.createApprovedBorrower();
+    await app.openSignedIn(borrower, { link: 'gaan://credit-line' });
+    await app.getButton('Retry').waitFor();
+  },
+  'past-bills': async (context) => {
+    await openCreditLine(context, 31);
+    await context.app.getText('Past bills').click();
+    await context.app.getText('₱2,230.00').waitFor();
+  },
+  'bill-overdue': async (context) => {
+    await openCreditLine(context, 50);
+    await context.app.getText('See bill').click();
+    await context.app.getText('Kidlat Fuel Stop').waitFor();
+  },
+});
