@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 import {
   useErrorMessage,
   useMoneyMutation,
-  useOfflineReason,
   usePinConfirmation,
 } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
@@ -23,7 +22,8 @@ import {
   Stack,
   Text,
 } from '../common';
-import { useAccountQuery, useBorrowingBlock } from '../home';
+import { useAccountQuery } from '../home';
+import { useBorrowingBlockReason } from '../quote';
 import { useScanPayForm } from './hooks/useScanPayForm';
 
 export function ScanPayScreen({ navigation, route }: ScreenProps<'ScanPay'>) {
@@ -31,9 +31,8 @@ export function ScanPayScreen({ navigation, route }: ScreenProps<'ScanPay'>) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const dueDate = useDateFormatter().formatShortDate(scan.billDueDate);
-  const offlineReason = useOfflineReason();
-  const borrowingBlock = useBorrowingBlock();
-  const availableCredit = useAccountQuery().data?.availableCredit;
+  const { availableCredit, borrowingBlock } = useAccountQuery().data ?? {};
+  const blockReason = useBorrowingBlockReason(borrowingBlock);
   const form = useScanPayForm(payload, scan);
   const { request, total, chargeQuery } = form;
 
@@ -86,8 +85,7 @@ export function ScanPayScreen({ navigation, route }: ScreenProps<'ScanPay'>) {
             }
             isLoading={chargeQuery.isLoading}
             disabledReason={
-              offlineReason ??
-              borrowingBlock ??
+              blockReason ??
               form.capReason ??
               (isOverLimit ? getErrorMessage('limit_exceeded') : null)
             }

@@ -1,10 +1,12 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks';
 import { useOpenTab, type ScreenProps } from '../../navigation';
 import { formatPeso } from '../../utils';
 import { EmptyState, ListRow, Screen } from '../common';
-import { useAccountQuery, useBorrowingBlock } from '../home';
+import { useAccountQuery } from '../home';
+import { useBorrowingBlockReason } from '../quote';
 import { ScannerView } from './components/ScannerView';
 import { ScanProblemSheet } from './components/ScanProblemSheet';
 import { StaticBody } from './components/StaticBody';
@@ -15,8 +17,9 @@ const STORE_REQUEST_LINK = /^gaan:\/\/store-request\/(\w+)$/;
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const borrowingBlock = useBorrowingBlock();
+  const isOnline = useIsOnline();
   const account = useAccountQuery().data;
+  const blockReason = useBorrowingBlockReason(account?.borrowingBlock);
   const decodeScan = useDecodeScanMutation();
   const [isProblemVisible, setIsProblemVisible] = useState(false);
 
@@ -50,7 +53,8 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
         />
       }
     >
-      {borrowingBlock === null ? (
+      {/* ScannerView has the offline state. */}
+      {blockReason === null || !isOnline ? (
         <ScannerView
           hint={t('scan.hint')}
           isBusy={decodeScan.isPending}
@@ -62,7 +66,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
           <EmptyState
             illustration="lock"
             title={t('scan.blocked')}
-            message={borrowingBlock}
+            message={blockReason}
             actionLabel={t('scan.seeLoans')}
             onAction={() => openTab('Loans')}
           />

@@ -51,7 +51,7 @@ export async function startSale(cashierApp: AppDriver) {
   return cashierApp.getText(/^[0-9A-Z]{4}-[0-9A-Z]{4}$/).innerText();
 }
 
-/** Accepts the store's deal with a down payment. Returns the purchase code. */
+/** Accepts the store's deal with a down payment. */
 export async function acceptStoreRequest(
   server: ServerDriver,
   { token, pin }: Borrower,
@@ -73,5 +73,5 @@ export async function acceptStoreRequest(
   const body = { quoteId: quote.id, pin };
   const loan = await server.postMoney<{ id: string }>('/loans', body, token);
   const path = `/loans/${loan.id}/purchase`;
-  return (await server.get<Schemas['Purchase']>(path, token)).code;
+  return server.get<Schemas['Purchase']>(path, token);
 }
