@@ -72,7 +72,10 @@ function describeDevice(
 
 defineScreens('scan', {
   'camera-notice': describeDevice({}, 'Allow camera'),
-  'camera-blocked': describeDevice({ cameraPermission: 'blocked' }, 'Open Settings'),
+  'camera-blocked': describeDevice(
+    { cameraPermission: 'blocked' },
+    'Open Settings'
+  ),
   'offline': describeDevice({ network: 'airplane' }, "You're offline"),
   'rooted': describeDevice({ isRooted: true }, 'Scan to Pay is paused'),
   'scanner': async ({ app, server }) => {
@@ -117,7 +120,9 @@ defineScreens('scan', {
   },
   'receipt-refunded': async ({ app, server }) => {
     const { borrower, refundedId } = await createHistory(server);
-    await app.openSignedIn(borrower, { link: `gaan://purchases/${refundedId}` });
+    await app.openSignedIn(borrower, {
+      link: `gaan://purchases/${refundedId}`,
+    });
     await app.getText('Partly refunded').waitFor();
   },
   'credit-line': async (context) => {
@@ -142,7 +147,10 @@ defineScreens('scan', {
   },
   'credit-line-error': async ({ app, server }) => {
     await app.page.route('**/credit-line{,/**}', (route) =>
-      route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } })
+      route.fulfill({
+        status: 500,
+        headers: { 'access-control-allow-origin': '*' },
+      })
     );
     const borrower = await server.createApprovedBorrower();
     await app.openSignedIn(borrower, { link: 'gaan://credit-line' });

@@ -18,7 +18,10 @@ function CodeButtons({ path }: { path: string }) {
   return (
     <div className="row">
       {data?.items.map(({ id, label, payload }) => (
-        <button key={id} onClick={() => updateDeviceState({ qrPayload: payload })}>
+        <button
+          key={id}
+          onClick={() => updateDeviceState({ qrPayload: payload })}
+        >
           {label}
         </button>
       ))}

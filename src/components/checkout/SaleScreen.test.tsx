@@ -18,7 +18,10 @@ function renderSale(sale: Schemas['Sale'], isRepeatRedemption = false) {
 
 function createHandedOverSale(isReturnable: boolean) {
   const handedOverAt = '2027-01-10T01:05:00Z';
-  return createAcceptedSale({ status: 'handed_over' }, { handedOverAt, isReturnable });
+  return createAcceptedSale(
+    { status: 'handed_over' },
+    { handedOverAt, isReturnable }
+  );
 }
 
 async function pressButton(name: string) {
@@ -27,7 +30,9 @@ async function pressButton(name: string) {
 
 test("counts down by the server's clock", async () => {
   await renderSale(createSale());
-  expect(await screen.findByText(/Expires in (30:00|29:5\d)/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Expires in (30:00|29:5\d)/)
+  ).toBeOnTheScreen();
 });
 
 test('replaces the QR with what to collect on a live event', async () => {
@@ -88,5 +93,7 @@ test('disables the handover while offline', async () => {
   const { services } = await renderSale(createAcceptedSale());
   await screen.findByText('Collect from the customer');
   await act(() => services.network.setConnected(false));
-  expect(screen.getByRole('button', { name: 'Confirm handover' })).toBeDisabled();
+  expect(
+    screen.getByRole('button', { name: 'Confirm handover' })
+  ).toBeDisabled();
 });

@@ -10,10 +10,14 @@ test('offers a new sale on an empty day', async () => {
 });
 
 test("lists the previous day's sales", async () => {
-  const server = createTestServer().on('get', '/checkout/sales', ({ query }) => ({
-    items: query.daysAgo === '1' ? [createAcceptedSale()] : [],
-    nextCursor: null,
-  }));
+  const server = createTestServer().on(
+    'get',
+    '/checkout/sales',
+    ({ query }) => ({
+      items: query.daysAgo === '1' ? [createAcceptedSale()] : [],
+      nextCursor: null,
+    })
+  );
   await renderScreen(SalesScreen, { server });
   await userEvent.press(
     await screen.findByRole('button', { name: 'Previous day' })
@@ -22,7 +26,11 @@ test("lists the previous day's sales", async () => {
 });
 
 test('offers a retry when the list fails', async () => {
-  const server = createTestServer().refuse('get', '/checkout/sales', 'internal_error');
+  const server = createTestServer().refuse(
+    'get',
+    '/checkout/sales',
+    'internal_error'
+  );
   await renderScreen(SalesScreen, { server });
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
 });

@@ -73,7 +73,9 @@ function SaleRow({ sale }: { sale: Schemas['Sale'] }) {
   const itemName = sale.itemName ?? t('checkout.sale.unnamedItem');
   return (
     <ListRow
-      title={sale.customerName ? `${itemName} · ${sale.customerName}` : itemName}
+      title={
+        sale.customerName ? `${itemName} · ${sale.customerName}` : itemName
+      }
       subtitle={`${t(`checkout.statuses.${sale.status}`)} · ${time}`}
       subtitleColor={getToneColorName(SALE_STATUS_TONES[sale.status])}
       value={formatPeso(sale.price)}

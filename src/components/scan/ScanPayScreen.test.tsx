@@ -18,7 +18,9 @@ async function typeAmount(text: string) {
 }
 
 async function payWithPin(buttonName: string) {
-  await userEvent.press(await screen.findByRole('button', { name: buttonName }));
+  await userEvent.press(
+    await screen.findByRole('button', { name: buttonName })
+  );
   await enterPin('246810');
 }
 
@@ -47,7 +49,9 @@ test("names the server's total when there is a fee", async () => {
   );
   await renderConfirmation({ hasFee: true }, server);
   await typeAmount('200');
-  expect(await screen.findByRole('button', { name: 'Pay ₱203.00' })).toBeEnabled();
+  expect(
+    await screen.findByRole('button', { name: 'Pay ₱203.00' })
+  ).toBeEnabled();
 });
 
 test('explains a malformed amount beside the field', async () => {
@@ -68,7 +72,11 @@ test.each([
 });
 
 test('keeps the amount after a refusal', async () => {
-  const server = createTestServer().refuse('post', '/scan/pay', 'qr_already_paid');
+  const server = createTestServer().refuse(
+    'post',
+    '/scan/pay',
+    'qr_already_paid'
+  );
   await renderConfirmation({}, server);
   await typeAmount('500');
   await payWithPin('Pay ₱500.00');

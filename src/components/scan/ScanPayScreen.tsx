@@ -138,7 +138,11 @@ export function ScanPayScreen({ navigation, route }: ScreenProps<'ScanPay'>) {
             value={formatPeso(availableCredit)}
           />
         )}
-        <DetailRow label={t('scan.billDue')} term="creditLine" value={dueDate} />
+        <DetailRow
+          label={t('scan.billDue')}
+          term="creditLine"
+          value={dueDate}
+        />
         <DetailRow
           label={t('scan.pay.interest')}
           term="interest"

@@ -96,7 +96,11 @@ test.each([
 
 test('offers a retry when the camera fails', async () => {
   await renderScreen(ScanScreen);
-  await fireEvent(await screen.findByTestId('qr-scanner'), 'error', new Error());
+  await fireEvent(
+    await screen.findByTestId('qr-scanner'),
+    'error',
+    new Error()
+  );
   await pressButton('Retry');
   expect(await screen.findByTestId('qr-scanner')).toBeOnTheScreen();
 });

@@ -38,7 +38,11 @@ test('keeps a refused code in its field', async () => {
 });
 
 test('explains an expired QR', async () => {
-  const server = createTestServer().refuse('post', PATH, 'store_request_expired');
+  const server = createTestServer().refuse(
+    'post',
+    PATH,
+    'store_request_expired'
+  );
   await renderScreen(StoreScanScreen, { server });
   await fireEvent(await screen.findByTestId('qr-scanner'), 'scan', 'old');
   expect(await screen.findByText(/code has expired/)).toBeOnTheScreen();
