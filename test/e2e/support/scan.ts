@@ -73,5 +73,5 @@ export async function acceptStoreRequest(
   const body = { quoteId: quote.id, pin };
   const loan = await server.postMoney<{ id: string }>('/loans', body, token);
   const path = `/loans/${loan.id}/purchase`;
-  return server.get<Schemas['Purchase']>(path, token);
+  return server.get<Schemas['StorePurchase']>(path, token);
 }
