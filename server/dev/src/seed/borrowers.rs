@@ -68,13 +68,20 @@ pub async fn seed_borrowers(state: &DevState) -> anyhow::Result<()> {
     let today = state.app.today();
     let mut steps: Vec<(NaiveDate, usize)> = Vec::new();
     for (index, login) in LOGINS.iter().enumerate() {
-        let dates = login.loan.iter().flat_map(|loan| list_step_dates(loan, today));
+        let dates = login
+            .loan
+            .iter()
+            .flat_map(|loan| list_step_dates(loan, today));
         steps.extend(dates.map(|date| (date, index)));
     }
     steps.sort();
 
     let first_date = steps.first().map_or(today, |&(date, _)| date);
-    state.fakes.clock.set_time(to_instant(first_date, 0)).await?;
+    state
+        .fakes
+        .clock
+        .set_time(to_instant(first_date, 0))
+        .await?;
     schedule_recurring_jobs(&state.app).await?;
     let mut progress = [Progress::default(); LOGINS.len()];
     for (login, progress) in LOGINS.iter().zip(&mut progress) {
@@ -86,7 +93,9 @@ pub async fn seed_borrowers(state: &DevState) -> anyhow::Result<()> {
         let Progress { user_id, loan_id } = progress[index];
         match (loan_id, &LOGINS[index].loan) {
             (Some(loan_id), _) => pay_amount_due(state, user_id, loan_id).await?,
-            (None, Some(loan)) => progress[index].loan_id = Some(open_loan(state, user_id, loan).await?),
+            (None, Some(loan)) => {
+                progress[index].loan_id = Some(open_loan(state, user_id, loan).await?)
+            }
             (None, None) => {}
         }
     }
@@ -98,7 +107,8 @@ pub async fn seed_borrowers(state: &DevState) -> anyhow::Result<()> {
 /// The day of the loan, then the day before each paid installment was due.
 fn list_step_dates(loan: &LoanHistory, today: NaiveDate) -> impl Iterator<Item = NaiveDate> {
     let start_date = subtract_months(add_days(today, loan.days_until_next), loan.paid_count + 1);
-    let payment_dates = (1..=loan.paid_count).map(move |seq| add_days(add_months(start_date, seq), -1));
+    let payment_dates =
+        (1..=loan.paid_count).map(move |seq| add_days(add_months(start_date, seq), -1));
     std::iter::once(start_date).chain(payment_dates)
 }
 
@@ -115,7 +125,14 @@ async fn create_login(state: &DevState, login: &Login) -> anyhow::Result<Uuid> {
         ..BorrowerOptions::default()
     };
     let borrower = create_approved_borrower(state, options).await?;
-    register_login(state, login.label, login.phone, "borrower", Some(borrower.pin)).await?;
+    register_login(
+        state,
+        login.label,
+        login.phone,
+        "borrower",
+        Some(borrower.pin),
+    )
+    .await?;
     Ok(borrower.user_id)
 }
 

@@ -21,7 +21,12 @@ async fn reflects_payment() {
     assert_eq!(account["onTimeStreak"], 1);
     let next = &account["nextPayment"];
     assert_eq!(
-        json!([next["seq"], next["termMonths"], next["dueDate"], next["amountDue"]]),
+        json!([
+            next["seq"],
+            next["termMonths"],
+            next["dueDate"],
+            next["amountDue"]
+        ]),
         json!([2, 12, "2027-03-10", "948.00"])
     );
     fixture.app.assert_reconciled().await;
@@ -31,7 +36,10 @@ async fn reflects_payment() {
 async fn next_payment_sums_everything_overdue() {
     let fixture = LoanFixture::start_with_zero_interest_loan("0").await;
     fixture.app.set_time("2027-03-11 09:00").await;
-    assert_eq!(fixture.get_json("/account").await["nextPayment"]["amountDue"], "1948.00");
+    assert_eq!(
+        fixture.get_json("/account").await["nextPayment"]["amountDue"],
+        "1948.00"
+    );
 }
 
 #[tokio::test]
@@ -40,5 +48,8 @@ async fn blocks_borrowing_from_midnight_after_due_date_without_daily_job() {
     fixture.app.set_time("2027-02-10 23:59").await;
     assert!(fixture.get_json("/account").await["borrowingBlock"].is_null());
     fixture.app.set_time("2027-02-11 00:00").await;
-    assert_eq!(fixture.get_json("/account").await["borrowingBlock"]["code"], "borrowing_overdue");
+    assert_eq!(
+        fixture.get_json("/account").await["borrowingBlock"]["code"],
+        "borrowing_overdue"
+    );
 }

@@ -34,9 +34,15 @@ async fn each_login_is_in_its_named_state() {
         let client = app.sign_in(phone).await;
         let account = client.get("/account").await.expect_success();
         let loans = client.get("/loans").await.expect_success();
-        let next_index = account["nextPayment"]["seq"].as_u64().map_or(0, |seq| seq as usize - 1);
+        let next_index = account["nextPayment"]["seq"]
+            .as_u64()
+            .map_or(0, |seq| seq as usize - 1);
         let next = &loans["items"][0]["installments"][next_index];
-        assert_eq!(json!([account["tier"], next["status"]]), expected, "{phone}");
+        assert_eq!(
+            json!([account["tier"], next["status"]]),
+            expected,
+            "{phone}"
+        );
     }
     app.assert_reconciled().await;
 }

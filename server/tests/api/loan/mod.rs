@@ -16,9 +16,12 @@ impl LoanFixture {
     /// Pays the next installment from the wallet on the 10th of each of `months` in 2027.
     pub async fn pay_on_due_dates(&self, months: impl IntoIterator<Item = u32>) {
         for month in months {
-            self.app.set_time(&format!("2027-{month:02}-10 09:00")).await;
+            self.app
+                .set_time(&format!("2027-{month:02}-10 09:00"))
+                .await;
             let loan = self.get_loan().await;
-            self.create_payment("wallet", loan["amountDue"].as_str().unwrap()).await;
+            self.create_payment("wallet", loan["amountDue"].as_str().unwrap())
+                .await;
         }
     }
 

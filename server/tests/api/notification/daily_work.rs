@@ -10,11 +10,22 @@ const ENABLE_AUTO_PAY: &str = "UPDATE credit_accounts SET is_auto_pay_enabled = 
 async fn reminds_three_times_before_and_for_seven_days_after() {
     let fixture = LoanFixture::start_with_zero_interest_loan("0").await;
     for day in 5..=20 {
-        fixture.run_daily_work_at(&format!("2027-02-{day:02} 08:00")).await;
-        fixture.run_daily_work_at(&format!("2027-02-{day:02} 23:59")).await;
+        fixture
+            .run_daily_work_at(&format!("2027-02-{day:02} 08:00"))
+            .await;
+        fixture
+            .run_daily_work_at(&format!("2027-02-{day:02} 23:59"))
+            .await;
     }
-    let before = vec!["Payment due today", "Payment due tomorrow", "Payment due in 3 days"];
-    assert_eq!(list_titles(&fixture, INBOX).await, json!([vec!["Payment overdue"; 7], before].concat()));
+    let before = vec![
+        "Payment due today",
+        "Payment due tomorrow",
+        "Payment due in 3 days",
+    ];
+    assert_eq!(
+        list_titles(&fixture, INBOX).await,
+        json!([vec!["Payment overdue"; 7], before].concat())
+    );
 }
 
 #[tokio::test]
@@ -24,7 +35,10 @@ async fn sends_nothing_outside_reminder_hours() {
     fixture.run_daily_work_at("2027-02-08 07:59").await;
     assert_eq!(list_titles(&fixture, INBOX).await, json!([]));
     fixture.run_daily_work_at("2027-02-08 08:00").await;
-    assert_eq!(list_titles(&fixture, INBOX).await, json!(["Payment due in 2 days"]));
+    assert_eq!(
+        list_titles(&fixture, INBOX).await,
+        json!(["Payment due in 2 days"])
+    );
 }
 
 #[tokio::test]
@@ -34,7 +48,10 @@ async fn sends_only_latest_reminder_after_downtime() {
     fixture.run_daily_work_at("2027-03-25 09:00").await;
     let inbox = fixture.get_json(INBOX).await;
     let reminder_key = format!("{}:2027-03-10:2027-03-17", fixture.loan_id);
-    assert_eq!(pluck_field(&inbox["items"], "reminderKey"), json!([reminder_key]));
+    assert_eq!(
+        pluck_field(&inbox["items"], "reminderKey"),
+        json!([reminder_key])
+    );
 }
 
 #[tokio::test]
@@ -49,10 +66,17 @@ async fn skips_paid_installment() {
 async fn follows_date_that_flexi_moved() {
     let fixture = LoanFixture::start_with_zero_interest_loan("0").await;
     let request = json!({ "loanId": fixture.loan_id, "kind": "move_date", "dayCount": 10, "expectedFee": "9.74" });
-    fixture.client.post("/flexi", request).await.expect_success();
+    fixture
+        .client
+        .post("/flexi", request)
+        .await
+        .expect_success();
     fixture.run_daily_work_at("2027-02-10 08:00").await;
     fixture.run_daily_work_at("2027-02-19 08:00").await;
-    assert_eq!(list_titles(&fixture, INBOX).await, json!(["Payment due tomorrow"]));
+    assert_eq!(
+        list_titles(&fixture, INBOX).await,
+        json!(["Payment due tomorrow"])
+    );
 }
 
 #[tokio::test]
@@ -71,7 +95,10 @@ async fn catches_up_auto_pay_before_any_overdue_reminder() {
     execute_sql(&fixture, ENABLE_AUTO_PAY).await;
     fixture.run_daily_work_at("2027-02-01 09:00").await;
     fixture.run_daily_work_at("2027-03-13 09:00").await;
-    assert_eq!(list_titles(&fixture, INBOX).await, json!(vec!["Auto-pay done"; 2]));
+    assert_eq!(
+        list_titles(&fixture, INBOX).await,
+        json!(vec!["Auto-pay done"; 2])
+    );
     assert_eq!(fixture.load_summary().await.standing.on_time_streak, 2);
     fixture.app.assert_reconciled().await;
 }
@@ -99,7 +126,11 @@ async fn failing_borrower_is_retried_and_blocks_no_other() {
     let fixture = LoanFixture::start_with_zero_interest_loan("0").await;
     let (other, _) = fixture.app.create_borrower("0").await;
     fixture.app.create_cash_loan(&other).await;
-    execute_sql(&fixture, "ALTER TABLE notifications ADD CONSTRAINT fault CHECK (amount <> 974)").await;
+    execute_sql(
+        &fixture,
+        "ALTER TABLE notifications ADD CONSTRAINT fault CHECK (amount <> 974)",
+    )
+    .await;
     fixture.run_daily_work_at("2027-02-07 08:00").await;
     assert_eq!(count_reminded_users(&fixture).await, 1);
 

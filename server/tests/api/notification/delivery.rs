@@ -29,10 +29,15 @@ async fn count_pending_pushes(fixture: &LoanFixture) -> i64 {
 async fn repeats_push_for_device_that_missed_it() {
     let fixture = LoanFixture::start_with_zero_interest_loan("0").await;
     fixture.run_daily_work_at(REMINDER_TIME).await;
-    let mut socket = TestSocket::connect(&fixture.app, &fixture.borrower.token).await.unwrap();
+    let mut socket = TestSocket::connect(&fixture.app, &fixture.borrower.token)
+        .await
+        .unwrap();
     fixture.run_daily_work_at("2027-02-07 08:02").await;
     socket.wait_for_topic(Topic::Notification).await;
-    assert_eq!(list_titles(&fixture, UNDELIVERED).await, json!(["Payment due in 3 days"]));
+    assert_eq!(
+        list_titles(&fixture, UNDELIVERED).await,
+        json!(["Payment due in 3 days"])
+    );
 }
 
 #[tokio::test]
@@ -40,7 +45,11 @@ async fn acknowledgement_ends_retries() {
     let fixture = LoanFixture::start_with_zero_interest_loan("0").await;
     fixture.run_daily_work_at(REMINDER_TIME).await;
     let ids = pluck_field(&fixture.get_json(UNDELIVERED).await["items"], "id");
-    fixture.client.post("/notifications/acknowledge", json!({ "ids": ids })).await.expect_success();
+    fixture
+        .client
+        .post("/notifications/acknowledge", json!({ "ids": ids }))
+        .await
+        .expect_success();
     assert_eq!(list_titles(&fixture, UNDELIVERED).await, json!([]));
     assert_eq!(count_pending_pushes(&fixture).await, 0);
 }
@@ -74,7 +83,10 @@ async fn retries_failed_email_once_sender_recovers() {
     fixture.app.dev.fakes.email.set_failing(false);
     fixture.run_daily_work_at("2027-02-07 08:30").await;
     fixture.run_daily_work_at("2027-02-07 09:30").await;
-    assert_eq!(list_email_subjects(&fixture), ["Gaan: Payment due in 3 days"]);
+    assert_eq!(
+        list_email_subjects(&fixture),
+        ["Gaan: Payment due in 3 days"]
+    );
 }
 
 #[tokio::test]
@@ -82,18 +94,28 @@ async fn emails_in_users_language() {
     let fixture = start_with_email_address().await;
     execute_sql(&fixture, "UPDATE users SET language = 'fil'").await;
     fixture.run_daily_work_at("2027-02-09 08:00").await;
-    assert_eq!(list_email_subjects(&fixture), ["Gaan: Due na bukas ang bayad mo"]);
+    assert_eq!(
+        list_email_subjects(&fixture),
+        ["Gaan: Due na bukas ang bayad mo"]
+    );
 }
 
 #[tokio::test]
 async fn disabled_channels_leave_only_inbox() {
     let fixture = start_with_email_address().await;
-    execute_sql(&fixture, "UPDATE users SET is_push_enabled = false, is_email_enabled = false").await;
+    execute_sql(
+        &fixture,
+        "UPDATE users SET is_push_enabled = false, is_email_enabled = false",
+    )
+    .await;
     fixture.run_daily_work_at(REMINDER_TIME).await;
     assert!(list_email_subjects(&fixture).is_empty());
     assert_eq!(list_titles(&fixture, UNDELIVERED).await, json!([]));
     assert_eq!(list_titles(&fixture, "/reminders").await, json!([]));
-    assert_eq!(list_titles(&fixture, "/notifications").await, json!(["Payment due in 3 days"]));
+    assert_eq!(
+        list_titles(&fixture, "/notifications").await,
+        json!(["Payment due in 3 days"])
+    );
 }
 
 #[tokio::test]
@@ -103,5 +125,8 @@ async fn scheduled_reminder_matches_pushed_one() {
     fixture.run_daily_work_at(REMINDER_TIME).await;
     let pushed = fixture.get_json(UNDELIVERED).await["items"][0].take();
     assert_eq!(scheduled["sendAt"], "2027-02-07T00:00:00Z");
-    assert_eq!([&scheduled["key"], &scheduled["body"]], [&pushed["reminderKey"], &pushed["body"]]);
+    assert_eq!(
+        [&scheduled["key"], &scheduled["body"]],
+        [&pushed["reminderKey"], &pushed["body"]]
+    );
 }

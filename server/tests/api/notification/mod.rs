@@ -12,5 +12,8 @@ async fn list_titles(fixture: &LoanFixture, path: &str) -> Value {
 }
 
 async fn execute_sql(fixture: &LoanFixture, statement: &'static str) {
-    sqlx::raw_sql(statement).execute(&fixture.app.state.pool).await.unwrap();
+    sqlx::raw_sql(statement)
+        .execute(&fixture.app.state.pool)
+        .await
+        .unwrap();
 }

@@ -1,10 +1,10 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
-import { useAccountStorage } from '../../../hooks';
+import { useAccountStorage, usePermission } from '../../../hooks';
 import { useServices } from '../../../services';
 import { Button, Card, ListRow, Row } from '../../common';
-import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { REMINDERS_QUERY_KEY } from '../hooks/useInboxQueries';
 
 const DISMISSED_KEY = 'inbox.isPermissionCardDismissed';
 
@@ -20,8 +20,8 @@ export function ReminderPermissionCard({
   const { t } = useTranslation();
   const { permissions } = useServices();
   const { storage } = useAccountStorage();
-  const { status, requestPermission } = useNotificationPermission();
-  const request = useMutation({ mutationFn: requestPermission });
+  const { status, requestPermission } = usePermission('notifications');
+  const queryClient = useQueryClient();
   const dismissed = useQuery({
     queryKey: [DISMISSED_KEY],
     queryFn: async () => (await storage.getItem(DISMISSED_KEY)) !== null,
@@ -32,8 +32,11 @@ export function ReminderPermissionCard({
   if (!isOff || (isDismissible && dismissed.data !== false)) {
     return null;
   }
-  // On Android, only a request reports that the permission is blocked.
-  const isBlocked = status === 'blocked' || request.data === 'blocked';
+  const isBlocked = status === 'blocked';
+  const handleAllow = async () => {
+    await requestPermission();
+    await queryClient.invalidateQueries({ queryKey: REMINDERS_QUERY_KEY });
+  };
   const handleDismiss = () =>
     void storage.setItem(DISMISSED_KEY, 'true').then(() => dismissed.refetch());
 
@@ -68,7 +71,7 @@ export function ReminderPermissionCard({
               : t('inbox.permission.allow')
           }
           onPress={() =>
-            isBlocked ? void permissions.openSettings() : request.mutate()
+            isBlocked ? void permissions.openSettings() : void handleAllow()
           }
         />
       </Row>

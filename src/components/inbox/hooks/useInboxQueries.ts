@@ -3,6 +3,8 @@ import { useApi, usePagedQuery, usePreferences } from '../../../hooks';
 import { invalidateTopic, persisted, unwrap } from '../../../services/api';
 import type { Schemas } from '../../../types';
 
+export const REMINDERS_QUERY_KEY = ['reminders'];
+
 export function useInboxQuery() {
   const api = useApi();
   const { language } = usePreferences();
@@ -33,7 +35,9 @@ export function useRemindersQuery() {
   const api = useApi();
   const { language } = usePreferences();
   return useQuery({
-    queryKey: ['reminders', language],
+    queryKey: [...REMINDERS_QUERY_KEY, language],
+    // Refetches on each foreground, when the permission may have changed.
+    staleTime: 0,
     queryFn: ({ signal }) =>
       unwrap(
         api.GET('/reminders', { params: { query: { language } }, signal })

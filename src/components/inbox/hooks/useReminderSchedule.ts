@@ -3,23 +3,23 @@ import { useAccountStorage, useSignOutListener } from '../../../hooks';
 import { useServices } from '../../../services';
 import { scheduleReminders } from '../utils/reminderSchedule';
 import { useRemindersQuery } from './useInboxQueries';
-import { useNotificationPermission } from './useNotificationPermission';
 
 /** Keeps the phone's own schedule equal to the server's, so reminders show with the app closed. */
 export function useReminderSchedule(): void {
-  const { notifications } = useServices();
+  const { notifications, permissions } = useServices();
   const { storage } = useAccountStorage();
-  const isGranted = useNotificationPermission().status === 'granted';
   const { data, dataUpdatedAt } = useRemindersQuery();
 
   useEffect(() => {
-    if (isGranted && data) {
-      // A failure is retried at the next fetch, which changes `dataUpdatedAt`.
-      scheduleReminders(notifications, storage, data.items).catch(
-        () => undefined
-      );
+    async function updateSchedule() {
+      const status = await permissions.checkPermission('notifications');
+      if (data && status === 'granted') {
+        await scheduleReminders(notifications, storage, data.items);
+      }
     }
-  }, [data, dataUpdatedAt, isGranted, notifications, storage]);
+    // Every fetch changes `dataUpdatedAt`, and so retries a failure or a missing permission.
+    updateSchedule().catch(() => undefined);
+  }, [data, dataUpdatedAt, notifications, permissions, storage]);
 
   useSignOutListener(() => notifications.replaceSchedule([]));
 }

@@ -29,9 +29,7 @@ export function LoanActivity({ loan }: LoanActivityProps) {
         value={section}
         onChange={setSection}
       />
-      {section === 'payments' ? (
-        null
-      ) : (
+      {section === 'payments' ? null : (
         <ListCard>
           {loan.installments.map((installment) => (
             <InstallmentRow
