@@ -1,11 +1,21 @@
 import { createZeroInterestLoan } from '../e2e/support/loans.ts';
 import type { AppDriver, ServerDriver } from '../e2e/support/index.ts';
 import { defineScreens } from './catalogue.ts';
-import { defineLoginState, defineQueryStates, openAsLogin } from './loanStates.ts';
+import {
+  defineLoginState,
+  defineQueryStates,
+  openAsLogin,
+} from './loanStates.ts';
 
 const PATH = 'loans/:loanId/flexi';
 
-async function confirmMove({ app, server }: { app: AppDriver; server: ServerDriver }) {
+async function confirmMove({
+  app,
+  server,
+}: {
+  app: AppDriver;
+  server: ServerDriver;
+}) {
   const borrower = await server.createApprovedBorrower();
   const loanId = await createZeroInterestLoan(server, borrower);
   await app.openSignedIn(borrower, { link: `gaan://loans/${loanId}/flexi` });

@@ -1,5 +1,9 @@
 import { defineScreens } from './catalogue.ts';
-import { defineLoginState, defineQueryStates, openAsLogin } from './loanStates.ts';
+import {
+  defineLoginState,
+  defineQueryStates,
+  openAsLogin,
+} from './loanStates.ts';
 
 defineScreens('home', {
   'due': defineLoginState('Due', 'home', /^Next payment/),
@@ -11,7 +15,9 @@ defineScreens('home', {
     await context.app.getText('Borrow cash').waitFor();
   },
   'rooted-long-name': async ({ app, server }) => {
-    await app.openSignedIn(await server.signInAs('Tier 5'), { device: { isRooted: true } });
+    await app.openSignedIn(await server.signInAs('Tier 5'), {
+      device: { isRooted: true },
+    });
     await app.getText(/rooted or jailbroken/).waitFor();
   },
   ...defineQueryStates('home', 'Due', 'home', /^\/account$/, /^Next payment/),

@@ -4,5 +4,11 @@ import { defineLoginState, defineQueryStates } from './loanStates.ts';
 defineScreens('inbox', {
   list: defineLoginState('Overdue', 'inbox', 'Payment overdue'),
   empty: defineLoginState('Approved', 'inbox', 'Nothing here yet'),
-  ...defineQueryStates('inbox', 'Overdue', 'inbox', /^\/notifications$/, 'Payment overdue'),
+  ...defineQueryStates(
+    'inbox',
+    'Overdue',
+    'inbox',
+    /^\/notifications$/,
+    'Payment overdue'
+  ),
 });

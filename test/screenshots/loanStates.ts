@@ -7,15 +7,30 @@ interface Context {
 }
 
 /** Signs in as a seeded login and opens `path`, in which `:loanId` is their newest loan. */
-export async function openAsLogin({ app, server }: Context, label: string, path: string) {
+export async function openAsLogin(
+  { app, server }: Context,
+  label: string,
+  path: string
+) {
   const login = await server.signInAs(label);
   const status = label === 'Paid off' ? 'closed' : 'active';
-  const { items } = await server.get<{ items: Schemas['Loan'][] }>(`/loans?status=${status}`, login.token);
-  await app.openSignedIn(login, { link: `gaan://${path.replace(':loanId', items[0]?.id ?? '')}` });
+  const { items } = await server.get<{ items: Schemas['Loan'][] }>(
+    `/loans?status=${status}`,
+    login.token
+  );
+  await app.openSignedIn(login, {
+    link: `gaan://${path.replace(':loanId', items[0]?.id ?? '')}`,
+  });
 }
 
 /** The loading, error and offline states of the screen at `path`, which fetches `apiPath`. */
-export function defineQueryStates(name: string, label: string, path: string, apiPath: RegExp, loadedText: string | RegExp) {
+export function defineQueryStates(
+  name: string,
+  label: string,
+  path: string,
+  apiPath: RegExp,
+  loadedText: string | RegExp
+) {
   const isApiCall = (url: URL) => apiPath.test(url.pathname);
   return {
     [`${name}-loading`]: async (context: Context) => {
@@ -25,7 +40,11 @@ export function defineQueryStates(name: string, label: string, path: string, api
     },
     [`${name}-error`]: async (context: Context) => {
       await context.app.page.route(isApiCall, (route) =>
-        route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' }, json: { code: 'internal_error', status: 500, fieldErrors: [] } })
+        route.fulfill({
+          status: 500,
+          headers: { 'access-control-allow-origin': '*' },
+          json: { code: 'internal_error', status: 500, fieldErrors: [] },
+        })
       );
       await openAsLogin(context, label, path);
       await context.app.getButton('Retry').last().waitFor();
@@ -40,7 +59,11 @@ export function defineQueryStates(name: string, label: string, path: string, api
 }
 
 /** A state that needs only a login, a link and the text that shows it has loaded. */
-export function defineLoginState(label: string, path: string, loadedText: string | RegExp) {
+export function defineLoginState(
+  label: string,
+  path: string,
+  loadedText: string | RegExp
+) {
   return async (context: Context) => {
     await openAsLogin(context, label, path);
     await context.app.getText(loadedText).last().waitFor();

@@ -1,8 +1,16 @@
 import type { Schemas } from '../../src/types';
-import type { AppDriver, Borrower, ServerDriver } from '../e2e/support/index.ts';
-import { createCashLoan, createZeroInterestLoan } from '../e2e/support/loans.ts';
+import type { AppDriver, ServerDriver } from '../e2e/support/index.ts';
+import {
+  createCashLoan,
+  createZeroInterestLoan,
+} from '../e2e/support/loans.ts';
+import { createCreditPurchase } from '../e2e/support/scan.ts';
 import { defineScreens } from './catalogue.ts';
-import { defineLoginState, defineQueryStates, openAsLogin } from './loanStates.ts';
+import {
+  defineLoginState,
+  defineQueryStates,
+  openAsLogin,
+} from './loanStates.ts';
 
 const LOAN = 'loans/:loanId';
 const CERTIFICATE = 'loans/:loanId/certificate';
@@ -12,26 +20,38 @@ function defineStage(changes: Partial<Schemas['Loan']>, loadedText: string) {
   return async ({ app, server }: { app: AppDriver; server: ServerDriver }) => {
     const borrower = await server.createApprovedBorrower();
     const loanId = await createZeroInterestLoan(server, borrower);
-    const loan = await server.get<Schemas['Loan']>(`/loans/${loanId}`, borrower.token);
+    const loan = await server.get<Schemas['Loan']>(
+      `/loans/${loanId}`,
+      borrower.token
+    );
     await app.page.route(`${server.apiUrl}/loans/${loanId}`, async (route) =>
-      route.fulfill({ response: await route.fetch(), json: { ...loan, nextDueDate: null, disbursedAt: null, ...changes } })
+      route.fulfill({
+        response: await route.fetch(),
+        json: { ...loan, nextDueDate: null, disbursedAt: null, ...changes },
+      })
     );
     await app.openSignedIn(borrower, { link: `gaan://loans/${loanId}` });
     await app.getText(loadedText).waitFor();
   };
 }
 
-async function createCreditBill(server: ServerDriver, { token, pin }: Borrower) {
-  QRCODE
-  await server.postMoney('/scan/pay', { payload, amount: '1240.00', pin }, token);
-  await server.advanceClock(0);
-}
-
-async function openListWithEveryProduct({ app, server }: { app: AppDriver; server: ServerDriver }) {
-  const borrower = await server.createApprovedBorrower({ creditLimit: '150000.00' });
-  await createCreditBill(server, borrower);
+async function openListWithEveryProduct({
+  app,
+  server,
+}: {
+  app: AppDriver;
+  server: ServerDriver;
+}) {
+  const borrower = await server.createApprovedBorrower({
+    creditLimit: '150000.00',
+  });
+  await createCreditPurchase(server, borrower, { amount: '1240.00' });
   await createCashLoan(server, borrower, '120000.00');
-  await createZeroInterestLoan(server, borrower, 'Two-door inverter refrigerator, 7 cu ft');
+  await createZeroInterestLoan(
+    server,
+    borrower,
+    'Two-door inverter refrigerator, 7 cu ft'
+  );
   await app.openSignedIn(borrower, { link: 'gaan://loans' });
   await app.getText('No interest').waitFor();
 }
@@ -58,10 +78,28 @@ defineScreens('loans', {
     await context.app.getText('This bill is still open').waitFor();
   },
   'loan-awaiting-handover': defineStage({}, 'Claim your item'),
-  'loan-sending': defineStage({ product: 'cash', storeName: null }, 'Your cash is on its way'),
-  'loan-cancelled': defineStage({ status: 'cancelled', totalUnpaid: '0.00' }, 'This loan was cancelled'),
+  'loan-sending': defineStage(
+    { product: 'cash', storeName: null },
+    'Your cash is on its way'
+  ),
+  'loan-cancelled': defineStage(
+    { status: 'cancelled', totalUnpaid: '0.00' },
+    'This loan was cancelled'
+  ),
   'certificate': defineLoginState('Paid off', CERTIFICATE, 'Fully paid on'),
   ...defineQueryStates('list', 'Due', 'loans', /^\/loans$/, '3 of 12 paid'),
-  ...defineQueryStates('loan', 'Due', LOAN, /^\/loans(\/[^/]+)?$/, 'Left to pay'),
-  ...defineQueryStates('certificate', 'Paid off', CERTIFICATE, /\/certificate$/, 'Fully paid on'),
+  ...defineQueryStates(
+    'loan',
+    'Due',
+    LOAN,
+    /^\/loans(\/[^/]+)?$/,
+    'Left to pay'
+  ),
+  ...defineQueryStates(
+    'certificate',
+    'Paid off',
+    CERTIFICATE,
+    /\/certificate$/,
+    'Fully paid on'
+  ),
 });

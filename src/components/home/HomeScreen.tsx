@@ -16,6 +16,7 @@ import {
 } from '../common';
 import { OfflineNotice, QueryContent } from '../data';
 import { useLoansQuery } from '../loans';
+import { useWalletQuery } from '../wallet';
 import { HomeContent } from './components/HomeContent';
 import { useAccountQuery } from './hooks/useAccountQuery';
 import { getFirstName } from './utils/getFirstName';
@@ -24,8 +25,9 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const account = useAccountQuery();
-  // Keeps the loans readable offline even if their tab was never opened.
+  // Keeps the loans and the wallet readable offline, even if they were never opened.
   useLoansQuery('active');
+  useWalletQuery();
   const refresh = useRefresh({
     refetch: () => invalidateTopic(queryClient, 'account'),
   });

@@ -16,7 +16,14 @@ const message = createNotification({ reminderKey: 'reminder-1' });
 
 function SignedInSync() {
   const { account } = useSession();
-  return account && (<><NotificationSync /><Button label="Sign out" onPress={() => void account.signOut()} /></>);
+  return (
+    account && (
+      <>
+        <NotificationSync />
+        <Button label="Sign out" onPress={() => void account.signOut()} />
+      </>
+    )
+  );
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -7,6 +7,7 @@ import { useOpenTab, type ScreenProps } from '../../navigation';
 import { invalidateTopic } from '../../services/api';
 import { IconButton, Row, Screen, SkeletonHero, SkeletonList } from '../common';
 import { OfflineNotice, QueryContent } from '../data';
+import { PendingPayments } from '../payment';
 import { LoanActivity } from './components/LoanActivity';
 import { LoanFooter } from './components/LoanFooter';
 import { LoanShortcuts } from './components/LoanShortcuts';
@@ -68,6 +69,7 @@ export function LoanScreen({ navigation, route }: ScreenProps<'Loan'>) {
           <>
             <LoanSummary loan={loan} />
             <LoanStageNotice loan={loan} />
+            <PendingPayments loanId={loanId} />
             <LoanShortcuts loan={loan} />
             <LoanActivity loan={loan} />
             <LoanTerms loan={loan} />

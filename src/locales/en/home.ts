@@ -29,12 +29,9 @@ export const home = {
     cash: 'Borrow cash',
     cashHint: 'Sent to your bank or e-wallet',
   },
-  offers: {
-    title: 'Offers for you',
-    cash: 'Cash when you need it',
-    cashRate: 'Your rate: {{rate}} a month',
-    creditLine: 'Credit line',
-    creditLineHint: 'Scan now, pay next month at no interest',
+  creditLine: {
+    title: 'Credit line',
+    hint: 'Scan now, pay next month at no interest',
   },
   blocked: {
     title: 'New borrowing is paused',

@@ -32,13 +32,9 @@ export const home: typeof english = {
     cash: 'Humiram ng cash',
     cashHint: 'Diretso sa bank o e-wallet mo',
   },
-  offers: {
-    title: 'Mga offer para sa iyo',
-    cash: 'Cash kapag kailangan',
-    cashRate: 'Rate mo: {{rate}} kada buwan',
-    creditLine: 'Credit line',
-    creditLineHint:
-      'Mag-scan ngayon, bayaran sa susunod na buwan nang walang interes',
+  creditLine: {
+    title: 'Credit line',
+    hint: 'Mag-scan ngayon, bayaran sa susunod na buwan nang walang interes',
   },
   blocked: {
     title: 'Hindi muna puwedeng humiram',

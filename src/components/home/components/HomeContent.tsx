@@ -9,16 +9,10 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../hooks';
 import { useOpenTab } from '../../../navigation';
 import type { Schemas } from '../../../types';
-import { formatPeso, formatRate } from '../../../utils';
-import {
-  ActionTile,
-  ListCard,
-  ListRow,
-  SectionHeader,
-  StatTile,
-  TileRow,
-} from '../../common';
+import { formatPeso } from '../../../utils';
+import { ActionTile, ListCard, ListRow, StatTile, TileRow } from '../../common';
 import { ReminderPermissionCard } from '../../inbox';
+import { OfferList } from '../../shop';
 import { BorrowingBlockNotice } from './BorrowingBlockNotice';
 import { LimitCard } from './LimitCard';
 import { NextPaymentCard } from './NextPaymentCard';
@@ -79,25 +73,12 @@ export function HomeContent({ account }: HomeContentProps) {
         />
       </TileRow>
       {account.nextPayment && <ReminderPermissionCard />}
-      <SectionHeader
-        title={t('home.offers.title')}
-        actionLabel={t('common.seeAll')}
-        onAction={() => openTab('Shop')}
-      />
+      <OfferList />
       <ListCard>
         <ListRow
-          icon={Banknote}
-          tone="success"
-          title={t('home.offers.cash')}
-          subtitle={t('home.offers.cashRate', {
-            rate: formatRate(account.cashMonthlyRate),
-          })}
-          onPress={() => navigation.navigate('CashLoan')}
-        />
-        <ListRow
           icon={CreditCard}
-          title={t('home.offers.creditLine')}
-          subtitle={t('home.offers.creditLineHint')}
+          title={t('home.creditLine.title')}
+          subtitle={t('home.creditLine.hint')}
           onPress={() => navigation.navigate('CreditLine')}
         />
       </ListCard>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../types';
 import { ListCard, SegmentedControl } from '../../common';
+import { LoanPayments } from '../../payment';
 import { InstallmentRow } from './InstallmentRow';
 
 interface LoanActivityProps {
@@ -15,7 +16,7 @@ export function LoanActivity({ loan }: LoanActivityProps) {
   const [section, setSection] = useState<Section>('schedule');
   // A cancelled loan's schedule no longer applies.
   if (loan.status === 'cancelled') {
-    return loan.disbursedAt ? null : null;
+    return loan.disbursedAt ? <LoanPayments loanId={loan.id} /> : null;
   }
 
   return (
@@ -29,7 +30,9 @@ export function LoanActivity({ loan }: LoanActivityProps) {
         value={section}
         onChange={setSection}
       />
-      {section === 'payments' ? null : (
+      {section === 'payments' ? (
+        <LoanPayments loanId={loan.id} />
+      ) : (
         <ListCard>
           {loan.installments.map((installment) => (
             <InstallmentRow
