@@ -11,6 +11,7 @@ mod refusal;
 mod roles;
 mod router;
 mod serve;
+mod time_cursor;
 
 pub use client_address::ClientAddress;
 pub use error::{ApiError, ApiResult, ErrorCode, FieldError};
@@ -20,5 +21,6 @@ pub use refusal::Refusal;
 pub use roles::{Agent, Borrower, Cashier};
 pub use router::{build_openapi_document, build_router};
 pub use serve::serve_router;
+pub use time_cursor::TimeCursor;
 
 pub use crate::auth::Session;

@@ -7,6 +7,7 @@ mod notifications;
 mod people;
 mod purchases;
 mod qr;
+mod reviews;
 mod settings;
 
 use axum::{
@@ -32,6 +33,7 @@ pub fn build_dev_router(state: &DevState) -> Router {
         .route("/dev/gateway/events", post(gateway::send_event))
         .route("/dev/gateway/transactions", get(gateway::list_transactions))
         .route("/dev/logins", get(people::list_logins))
+        .route("/dev/reviews", post(reviews::create_review))
         .route(
             "/dev/settings",
             get(settings::get_settings).post(settings::update_settings),

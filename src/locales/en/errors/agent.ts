@@ -1,1 +1,3 @@
-export const agentErrors = {};
+export const agentErrors = {
+  id_number_mismatch: 'That account has a different ID number.',
+};

@@ -1,0 +1,4 @@
+pub mod borrower;
+pub mod queue;
+pub mod review;
+pub mod thread;

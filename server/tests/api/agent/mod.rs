@@ -1,0 +1,4 @@
+mod audit;
+mod borrower;
+mod queue;
+mod review;
