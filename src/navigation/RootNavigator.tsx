@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { agentRoutes } from '../components/agent/routes';
 import { authRoutes } from '../components/auth/routes';
+import { ChatOutboxProvider } from '../components/chat';
 import { cashierRoutes } from '../components/checkout/routes';
 import { profileRoutes } from '../components/profile/routes';
 import { useMe, useSession } from '../hooks/useSession';
@@ -18,7 +19,11 @@ function RoleNavigator() {
     case 'borrower':
       return <BorrowerNavigator />;
     case 'agent':
-      return <RouteStack key="agent" routes={agentRoutes} />;
+      return (
+        <ChatOutboxProvider>
+          <RouteStack routes={agentRoutes} />
+        </ChatOutboxProvider>
+      );
     case 'cashier':
       return <RouteStack key="cashier" routes={cashierRoutes} />;
   }

@@ -34,6 +34,7 @@ export * from './hooks/useCountdown';
 export * from './hooks/useReducedMotion';
 export * from './layout/Card';
 export * from './layout/Screen';
+export * from './layout/scrolling';
 export { Divider, Row, Stack } from './layout/Stack';
 export * from './lists/DetailRow';
 export * from './lists/List';

@@ -1,3 +1,52 @@
 import type { chat as english } from '../en/chat';
 
-export const chat: typeof english = {};
+export const chat: typeof english = {
+  title: 'Chat',
+  message: 'Message',
+  send: 'I-send',
+  today: 'Ngayong araw',
+  typing: 'Nagta-type',
+  loadOlder: 'Ipakita ang mga naunang message',
+  deleteMessage: 'Burahin',
+  offline: 'Mag-type ka lang. Ise-send namin ito pag online ka na ulit.',
+  storageFailed:
+    'Hindi ito na-save. Magbawas ng laman ng phone at subukan ulit.',
+  replyTime: {
+    minutes: 'Madalas {{minutes}} min ang sagot',
+    hours: 'Madalas {{hours}} oras ang sagot',
+  },
+  status: {
+    waiting: 'Naghihintay ng koneksyon',
+    sending: 'Sine-send',
+    sent: 'Na-send',
+    read: 'Nabasa',
+    failed: 'Hindi na-send. {{reason}}',
+  },
+  empty: {
+    borrower: {
+      title: 'Paano kami makakatulong?',
+      message:
+        'Magtanong tungkol sa bayad, loan o application mo. Totoong tao ang sasagot, at hinding-hindi hihingin ang PIN o code mo.',
+    },
+    agent: {
+      title: 'Wala pang message',
+      message: 'Mag-type sa ibaba para simulan ang chat sa borrower na ito.',
+    },
+  },
+  photo: {
+    label: 'Picture',
+    add: 'Maglagay ng picture',
+    open: 'Buksan ang picture',
+    remove: 'Alisin ang picture',
+    failed: 'Hindi mabuksan ang picture. Pumili ng JPEG o PNG.',
+  },
+  attachment: {
+    loan: 'Loan mo',
+    installment: 'Hulugan',
+    cash: 'Cash loan',
+    credit: 'Credit bill',
+    payment: 'Bayad',
+    hint: 'Naka-attach para sa agent',
+    remove: 'Alisin ang attachment',
+  },
+};

@@ -1,4 +1,6 @@
-/** The number on the Chat tab; 0 hides the badge. */
+import { useChatStatusQuery } from './useThreadQueries';
+
+/** The number of agent replies that the borrower has not read. */
 export function useChatBadgeCount(): number {
-  return 0;
+  return useChatStatusQuery(null).data?.unreadCount ?? 0;
 }

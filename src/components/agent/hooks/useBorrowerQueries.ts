@@ -1,0 +1,103 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryMeta,
+} from '@tanstack/react-query';
+import { useApi, useLiveEvent, usePagedQuery } from '../../../hooks';
+import { unwrap, type ApiClient } from '../../../services/api';
+import type { Schemas } from '../../../types';
+
+/**
+ * Dropped when the screen closes, so each new view reaches the audit log, and
+ * refetched on a reconnection but not on events about other borrowers.
+ */
+const audited: { gcTime: number; meta: QueryMeta } = {
+  gcTime: 0,
+  meta: { topics: ['ready'] },
+};
+
+/** A claim expires without an event. */
+const CLAIM_POLL_INTERVAL_MS = 30_000;
+
+export function useOverviewQuery(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['agent', id, 'overview'],
+    queryFn: ({ signal }) =>
+      unwrap(
+        api.GET('/agent/borrowers/{id}', { params: { path: { id } }, signal })
+      ),
+    ...audited,
+  });
+}
+
+export function useThreadSummaryQuery(id: string) {
+  const api = useApi();
+  const query = useQuery({
+    queryKey: ['agent', id, 'thread'],
+    queryFn: ({ signal }) =>
+      unwrap(
+        api.GET('/agent/borrowers/{id}/thread', {
+          params: { path: { id } },
+          signal,
+        })
+      ),
+    select: ({ thread }) => thread,
+    refetchInterval: ({ state }) =>
+      state.data?.thread?.claim ? CLAIM_POLL_INTERVAL_MS : false,
+    ...audited,
+  });
+  useLiveEvent('queue', (event) => event.id === id && void query.refetch());
+  return query;
+}
+
+export function useReviewQuery(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['agent', id, 'review'],
+    queryFn: ({ signal }) =>
+      unwrap(
+        api.GET('/agent/borrowers/{id}/application', {
+          params: { path: { id } },
+          signal,
+        })
+      ),
+    ...audited,
+  });
+}
+
+export function useAuditLogQuery(id: string) {
+  const api = useApi();
+  return usePagedQuery<Schemas['AuditEntry']>({
+    queryKey: ['agent', id, 'audit'],
+    fetchPage: (query, signal) =>
+      api.GET('/agent/borrowers/{id}/audit', {
+        params: { path: { id }, query },
+        signal,
+      }),
+    ...audited,
+  });
+}
+
+/**
+ * An action on one borrower. The console's data is refetched after a refusal
+ * too, because the usual cause is that a colleague acted first.
+ */
+export function useBorrowerMutation<Variables = void>(
+  id: string,
+  sendRequest: (
+    api: ApiClient,
+    params: { path: { id: string } },
+    variables: Variables
+  ) => Promise<unknown>
+) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (variables: Variables) =>
+      sendRequest(api, { path: { id } }, variables),
+    onSettled: () =>
+      void queryClient.invalidateQueries({ queryKey: ['agent'] }),
+  });
+}
