@@ -46,5 +46,6 @@ export function usePermission(name: PermissionName) {
     status: checkedStatus === 'denied' && refusal ? refusal : checkedStatus,
     wasRefused: refusal !== null,
     requestPermission,
+    openSettings: () => void permissions.openSettings(),
   };
 }

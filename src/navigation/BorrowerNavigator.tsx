@@ -1,5 +1,6 @@
 import { ChatOutboxProvider } from '../components/chat';
 import { NotificationSync } from '../components/inbox';
+import { useLanguageSync } from '../components/profile';
 import { useMe } from '../hooks/useSession';
 import { applicantRoutes, approvedRoutes } from './borrowerRoutes';
 import { getEntryRoute } from './getEntryRoute';
@@ -11,6 +12,7 @@ import { useDeepLinks } from './useDeepLinks';
 export function BorrowerNavigator() {
   const { kycStatus } = useMe();
   const openLink = useDeepLinks();
+  useLanguageSync();
   return (
     <OpenLinkContext value={openLink}>
       <ChatOutboxProvider>

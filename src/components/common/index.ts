@@ -24,6 +24,7 @@ export * from './forms/Choices';
 export * from './forms/CodeField';
 export * from './forms/DateField';
 export * from './forms/Field';
+export * from './forms/FormFields';
 export * from './forms/SearchField';
 export * from './forms/Select';
 export * from './forms/Slider';

@@ -1,19 +1,34 @@
 import type { FeatureRoutes } from '../../navigation/types';
+import { AddPayoutAccountScreen } from './AddPayoutAccountScreen';
+import { ChangePinScreen } from './ChangePinScreen';
 import { LegalScreen } from './LegalScreen';
+import { LenderScreen } from './LenderScreen';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 import { PayoutAccountsScreen } from './PayoutAccountsScreen';
+import { PersonalDetailsScreen } from './PersonalDetailsScreen';
 import { ProfileScreen } from './ProfileScreen';
 import { ResetPinScreen } from './ResetPinScreen';
 
 export type ProfileParamList = {
   Profile: undefined;
-  ResetPin: undefined;
+  PersonalDetails: undefined;
   PayoutAccounts: undefined;
+  AddPayoutAccount: undefined;
+  NotificationSettings: undefined;
+  ChangePin: undefined;
+  ResetPin: undefined;
+  Lender: undefined;
   Legal: { document: 'terms' | 'privacy' };
 };
 
 export const profileRoutes: FeatureRoutes<ProfileParamList> = {
   Profile: { component: ProfileScreen, path: 'profile' },
-  ResetPin: { component: ResetPinScreen },
+  PersonalDetails: { component: PersonalDetailsScreen },
   PayoutAccounts: { component: PayoutAccountsScreen },
+  AddPayoutAccount: { component: AddPayoutAccountScreen },
+  NotificationSettings: { component: NotificationSettingsScreen },
+  ChangePin: { component: ChangePinScreen },
+  ResetPin: { component: ResetPinScreen },
+  Lender: { component: LenderScreen },
   Legal: { component: LegalScreen },
 };

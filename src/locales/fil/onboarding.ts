@@ -1,3 +1,189 @@
 import type { onboarding as english } from '../en/onboarding';
 
-export const onboarding: typeof english = {};
+export const onboarding: typeof english = {
+  title: 'Kunin ang limit mo',
+  progress: 'Hakbang {{current}} sa {{total}}',
+  personal: {
+    title: 'Tungkol sa iyo',
+    message: 'Mga 3 minuto lang ito. Maghanda ng isang valid ID.',
+    fullName: 'Buong pangalan',
+    fullNameHint: 'Gaya ng nasa ID mo, una ang pangalan.',
+    birthDate: 'Kaarawan',
+    citizenship: 'Citizenship',
+  },
+  citizenships: {
+    filipino: 'Filipino',
+    other: 'Hindi Filipino',
+  },
+  address: {
+    title: 'Saan ka nakatira?',
+    message: 'Ang tirahan mo ngayon, kahit iba ang nasa ID.',
+    province: 'Probinsya',
+    locality: 'Lungsod o bayan',
+    abroad: 'Sa labas ng Pilipinas',
+  },
+  income: {
+    title: 'Ang kita mo',
+    message: 'Dito namin ibabatay ang limit na kaya mong bayaran.',
+    source: 'Pinagkukunan ng kita',
+    amount: 'Buwanang kita',
+    amountHint: 'Ang naiuuwi mo sa karaniwang buwan.',
+    sources: {
+      employed: {
+        name: 'Empleyado',
+        employer: 'Employer',
+      },
+      self_employed: {
+        name: 'May sariling hanapbuhay',
+        employer: 'Negosyo o uri ng trabaho',
+      },
+      other: {
+        name: 'Iba pa',
+        employer: 'Pinagmumulan, gaya ng padala o pensyon',
+      },
+    },
+  },
+  id: {
+    title: 'Ang ID mo',
+    message: 'Piliin ang hawak mo ngayon. Kukunan mo ito ng litrato.',
+    type: 'Uri ng ID',
+    number: 'ID number',
+    encrypted:
+      'Naka-encrypt ang ID number mo. Kakailanganin mo ito kapag nakalimutan mo ang PIN.',
+  },
+  idTypes: {
+    philsys: {
+      name: 'National ID (PhilSys)',
+      hint: 'Ang 16-digit na card number sa harap.',
+    },
+    drivers_license: {
+      name: "Driver's license",
+      hint: 'Isang letra at 10 digit, gaya ng N01-23-456789.',
+    },
+    passport: {
+      name: 'Passport',
+      hint: 'Gaya ng P1234567A o EC1234567.',
+    },
+    umid: {
+      name: 'UMID',
+      hint: 'Ang 12-digit na CRN.',
+    },
+    sss: {
+      name: 'SSS ID',
+      hint: '10 digit, gaya ng 34-1234567-8.',
+    },
+    prc: {
+      name: 'PRC ID',
+      hint: 'Gaya ng nakasulat sa ID.',
+    },
+    postal: {
+      name: 'Postal ID',
+      hint: 'Gaya ng nakasulat sa ID.',
+    },
+    voters: {
+      name: "Voter's ID",
+      hint: 'Gaya ng nakasulat sa ID.',
+    },
+  },
+  idPhoto: {
+    title: 'Litrato ng ID mo',
+    message: 'Ang harap lang, sa loob ng frame.',
+    tip: 'Ilapag ito, iwasan ang silaw, at siguraduhing nababasa lahat.',
+  },
+  selfie: {
+    title: 'Mag-selfie',
+    message: 'Ikaw lang, at nasa loob ng bilog ang mukha.',
+    tip: 'Humarap sa ilaw. Walang sumbrero, mask, o shades.',
+    needsReview:
+      'Hindi pa rin malinaw ang mukha mo. Ulitin ito, o magpatuloy at may taong titingin dito.',
+  },
+  camera: {
+    allow: 'Payagan ang camera',
+    notice:
+      'Gagamitin ang camera para kunan ang ID at mukha mo, para lang makumpirmang ikaw ito. Pribado ang mga litrato.',
+    refused: 'Kailangan ang camera para magpatuloy',
+    unavailable:
+      'Walang makitang camera sa phone na ito. Mag-sign in sa ibang phone para mag-apply.',
+    failed:
+      'Hindi gumana ang camera. Isara ang ibang app na gumagamit nito, at subukan ulit.',
+    capture: 'Kunan ng litrato',
+    retake: 'Ulitin',
+    use: 'Gamitin ito',
+    preview: 'Ang kinuha mong litrato',
+    saved: 'Nasa amin na ang litratong ito.',
+  },
+  location: {
+    title: 'Kumpirmahin ang lugar mo',
+    message:
+      'Opsyonal ito, at nakakatulong para walang ibang makapag-apply gamit ang pangalan mo.',
+    notice:
+      'Isang beses lang namin kukunin ang tinatayang lokasyon mo, para makitang nasa Pilipinas ka. Hindi ka namin susundan.',
+    share: 'Ibahagi ang lokasyon ko',
+    skip: 'Magpatuloy nang wala nito',
+    refused: 'Naka-off ang lokasyon para sa Gaan',
+    noFix: 'Hindi namin makita ang lokasyon mo',
+    fallback:
+      'Puwede kang magpatuloy nang wala nito. Ang pinili mong probinsya ang gagamitin namin.',
+  },
+  payout: {
+    title: 'Saan namin ipapadala ang cash?',
+    message: 'Dito mapupunta ang cash loan at ang wini-withdraw mo sa wallet.',
+  },
+  review: {
+    title: 'Tingnan ang mga detalye',
+    message: 'I-tap ang gusto mong baguhin.',
+    income: '{{amount}} kada buwan',
+    confirm: 'Tama na, mag-set ng PIN',
+    incomplete: 'Punan muna ang kulang.',
+    noLocation:
+      'Hindi ibinahagi ang lokasyon. Ang pinili mong probinsya ang gagamitin namin.',
+    consent:
+      'Sa pagkumpirma, sinasabi mong totoo ang mga ito at pumapayag kang gamitin namin para sa limit mo. Libre ang pag-apply.',
+  },
+  submit: {
+    title: 'Sinusuri ang application mo',
+    message: 'Ilang segundo lang ito.',
+    failed: 'Hindi natapos ang application mo',
+    fix: 'Ayusin',
+    retry: 'Ipadala ulit',
+  },
+  result: {
+    title: 'Application mo',
+    start: 'Simulang gamitin ang Gaan',
+    reapply: 'Itama at mag-apply ulit',
+    approved: {
+      title: 'Approved ka na',
+      message:
+        "Ito ang limit mo para sa hulugan, cash, at Scan to Pay. Wala kang babayaran hangga't hindi mo ginagamit.",
+      explain: 'Paano gumagana ang limit',
+    },
+    review: {
+      title: 'Sinusuri pa',
+      message:
+        'Tinitingnan ito ng isa sa team namin. Wala ka nang kailangang gawin.',
+      sent: 'Naipadala ang application',
+      checking: 'Bakit kailangang suriin',
+      decision: 'Dito lalabas ang desisyon',
+    },
+    rejected: {
+      title: 'Hindi kwalipikado',
+      message:
+        'Hindi ka pa namin mabibigyan ng limit. Kung may maling detalye, itama ito at mag-apply ulit.',
+      note: 'Mula sa team namin',
+    },
+  },
+  reasons: {
+    not_filipino: 'Sa mga Filipino citizen lang puwedeng magpahiram ang Gaan.',
+    under_age: 'Kailangang 18 taong gulang ka pataas.',
+    resides_abroad:
+      'Sa mga nakatira sa Pilipinas lang puwedeng magpahiram ang Gaan.',
+    face_check_failed: 'Hindi malinaw ang mukha mo sa selfie.',
+    duplicate_id:
+      'Nasa ibang account na ang ID mo. Kung nagpalit ka ng numero, sabihin sa chat.',
+    income_low: 'Mas mababa ang kita mo sa kaya naming awtomatikong aprubahan.',
+    income_high:
+      'Mas mataas ang kita mo sa kaya naming awtomatikong aprubahan.',
+    location_abroad: 'Mukhang nasa labas ng Pilipinas ang phone mo.',
+    previously_rejected: 'May nauna kang application na hindi naaprubahan.',
+  },
+};

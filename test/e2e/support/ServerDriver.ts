@@ -5,6 +5,8 @@ export interface Borrower {
   token: string;
   pin: string;
   payoutAccountId: string;
+  phone: string;
+  idNumber: string;
 }
 
 interface BorrowerOptions {

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import styled from 'styled-components/native';
+import { useTheme } from '../../../theme';
+
+const WIDTH = 400;
+
+/** Outlines in a view box `WIDTH` wide: an ID-1 card, and an oval for a face. */
+const GUIDES = {
+  idPhoto: {
+    height: 300,
+    outline:
+      'M40 38H360Q378 38 378 56V244Q378 262 360 262H40Q22 262 22 244V56Q22 38 40 38Z',
+  },
+  selfie: {
+    height: 420,
+    outline: 'M200 40A132 170 0 1 0 200 380A132 170 0 1 0 200 40Z',
+  },
+};
+
+interface ViewfinderProps {
+  guide: keyof typeof GUIDES;
+  hasGuide: boolean;
+  /** A camera preview or a photo that fills the frame. */
+  children: ReactNode;
+}
+
+export function Viewfinder({ guide, hasGuide, children }: ViewfinderProps) {
+  const { colors } = useTheme();
+  const { height, outline } = GUIDES[guide];
+  return (
+    <Frame style={{ aspectRatio: WIDTH / height }}>
+      {children}
+      {hasGuide && (
+        <Svg
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          viewBox={`0 0 ${WIDTH} ${height}`}
+        >
+          <Path
+            d={`M0 0H${WIDTH}V${height}H0Z${outline}`}
+            fillRule="evenodd"
+            fill={colors.scrim}
+          />
+          <Path
+            d={outline}
+            fill="none"
+            stroke={colors.onDark}
+            strokeWidth={3}
+          />
+        </Svg>
+      )}
+    </Frame>
+  );
+}
+
+const Frame = styled.View`
+  width: 100%;
+  overflow: hidden;
+  border-radius: ${({ theme }) => theme.radii.hero}px;
+  background-color: ${({ theme }) => theme.colors.camera};
+`;

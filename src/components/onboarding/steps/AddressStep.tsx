@@ -1,0 +1,76 @@
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../../types';
+import {
+  FormSelect,
+  Notice,
+  Select,
+  SkeletonCard,
+  useRequiredField,
+} from '../../common';
+import { QueryContent } from '../../data';
+import { FormStep } from '../components/FormStep';
+import { useProvincesQuery } from '../hooks/useApplication';
+import { ABROAD, type Draft } from '../utils/draft';
+import type { StepProps } from '../utils/steps';
+
+function convertToOption({ code, name }: Schemas['Locality']) {
+  return { value: code, label: name };
+}
+
+export function AddressStep({ onContinue }: StepProps) {
+  const provinces = useProvincesQuery();
+  return (
+    <FormStep
+      step="address"
+      isReady={provinces.data !== undefined}
+      onContinue={onContinue}
+    >
+      <QueryContent query={provinces} skeleton={<SkeletonCard />}>
+        {(items) => <AddressFields provinces={items} />}
+      </QueryContent>
+    </FormStep>
+  );
+}
+
+function AddressFields({ provinces }: { provinces: Schemas['Province'][] }) {
+  const { t } = useTranslation();
+  const { setValue } = useFormContext<Draft>();
+  const province = useRequiredField('provinceCode');
+  const localities =
+    provinces.find(({ code }) => code === province.value)?.localities ?? [];
+
+  const handleProvinceChange = (code: string) => {
+    if (code !== province.value) {
+      setValue('localityCode', '');
+    }
+    province.onChange(code);
+  };
+
+  return (
+    <>
+      <Select
+        {...province}
+        label={t('onboarding.address.province')}
+        options={[
+          ...provinces.map(convertToOption),
+          { value: ABROAD, label: t('onboarding.address.abroad') },
+        ]}
+        onChange={handleProvinceChange}
+      />
+      {province.value === ABROAD ? (
+        <Notice
+          tone="warning"
+          message={t('onboarding.reasons.resides_abroad')}
+        />
+      ) : (
+        <FormSelect
+          name="localityCode"
+          label={t('onboarding.address.locality')}
+          options={localities.map(convertToOption)}
+          isDisabled={localities.length === 0}
+        />
+      )}
+    </>
+  );
+}
