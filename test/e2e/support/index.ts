@@ -32,7 +32,11 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
   app: async ({ page, server, backend }, use) => {
-    await server.setAutoSettle(true);
+    await server.post('/dev/settings', {
+      autoSettle: true,
+      autoDisburse: true,
+      gatewayBehavior: 'accept',
+    });
     await use(new AppDriver(page, server, backend.previewUrl));
   },
   createApp: async ({ browser, server, backend }, use) => {

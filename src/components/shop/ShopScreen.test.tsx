@@ -1,0 +1,73 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderScreen } from '../../../test/render';
+import { createTestServer } from '../../../test/server';
+import { createStore } from '../../../test/server/fixtures/origination';
+import { ShopScreen } from './ShopScreen';
+
+function createServerWithOneMatch(
+  isMatch: (query: Record<string, unknown>) => boolean
+) {
+  return createTestServer().on('get', '/stores', ({ query }) => ({
+    items: isMatch(query) ? [createStore({ name: 'Narra Living' })] : [],
+    nextCursor: null,
+  }));
+}
+
+test('opens the featured deal at its store', async () => {
+  const { navigations } = await renderScreen(ShopScreen);
+  await userEvent.press(await screen.findByText(/0% interest/));
+  expect(navigations).toMatchObject([
+    { name: 'Store', params: { storeId: 'store-1', dealId: 'deal-zero' } },
+  ]);
+});
+
+test('searches as the borrower types', async () => {
+  await renderScreen(ShopScreen, {
+    server: createServerWithOneMatch(({ search }) => search === 'narra'),
+  });
+  await userEvent.type(
+    await screen.findByLabelText('Search stores'),
+    ' narra '
+  );
+  expect(await screen.findByText('Narra Living')).toBeOnTheScreen();
+});
+
+test('clears a category that has no store', async () => {
+  await renderScreen(ShopScreen, {
+    server: createServerWithOneMatch(({ category }) => !category),
+  });
+  await userEvent.press(await screen.findByText('Bikes'));
+  await userEvent.press(await screen.findByText('Show all stores'));
+  expect(await screen.findByText('Narra Living')).toBeOnTheScreen();
+});
+
+test('offers a cash loan when there are no stores', async () => {
+  const { navigations } = await renderScreen(ShopScreen, {
+    server: createServerWithOneMatch(() => false),
+  });
+  await userEvent.press(await screen.findByText('Get cash'));
+  expect(navigations).toMatchObject([{ name: 'CashLoan' }]);
+});
+
+test('retries after a failed load', async () => {
+  const server = createTestServer().refuse(
+    'get',
+    '/stores',
+    'internal_error',
+    500
+  );
+  await renderScreen(ShopScreen, { server });
+  const retry = await screen.findByText('Retry');
+  server.on('get', '/stores', () => ({
+    items: [createStore()],
+    nextCursor: null,
+  }));
+  await userEvent.press(retry);
+  expect(await screen.findByText('Appliances · In store')).toBeOnTheScreen();
+});
+
+test('opens the store scanner', async () => {
+  const { navigations } = await renderScreen(ShopScreen);
+  await userEvent.press(await screen.findByText('Scan store QR'));
+  expect(navigations).toMatchObject([{ name: 'StoreScan' }]);
+});

@@ -1,0 +1,121 @@
+import {
+  acceptShownQuote,
+  openAcceptanceSheet,
+  openCashQuote,
+  openPurchaseQuote,
+} from '../e2e/support/borrowing.ts';
+import type { AppDriver, ServerDriver } from '../e2e/support/index.ts';
+import {
+  createCashLoan,
+  createZeroInterestLoan,
+} from '../e2e/support/loans.ts';
+import { defineScreens } from './catalogue.ts';
+
+interface Context {
+  app: AppDriver;
+  server: ServerDriver;
+}
+
+async function signIn({ app, server }: Context) {
+  const borrower = await server.createApprovedBorrower({
+    creditLimit: '150000.00',
+    tier: 2,
+  });
+  await app.openSignedIn(borrower);
+  return borrower;
+}
+
+async function showCashQuote(context: Context, amount = '15,000') {
+  const borrower = await signIn(context);
+  await openCashQuote(context.app, amount);
+  await context.app.getText(/^Price held/).waitFor();
+  return borrower;
+}
+
+async function showPurchaseCode(
+  context: Context,
+  storeName?: string,
+  price?: string
+) {
+  await context.server.setAutoSettle(false);
+  const borrower = await signIn(context);
+  await openPurchaseQuote(context.app, storeName, price);
+  await acceptShownQuote(context.app, borrower);
+  await context.app.getButton('Cancel this purchase').waitFor();
+}
+
+defineScreens('quote', {
+  'cash': async (context) => {
+    await showCashQuote(context, '150,000');
+  },
+  'purchase': async (context) => {
+    await signIn(context);
+    await openPurchaseQuote(context.app, 'Padyak Cycles', '24,990');
+  },
+  'loading': async (context) => {
+    await signIn(context);
+    await context.app.page.route('**/quotes/preview', () => undefined);
+    await context.app.openLink('gaan://cash');
+    await context.app.getButton('See my plan').click();
+  },
+  'over-limit': async ({ app, server }) => {
+    await app.openSignedIn(
+      await server.createApprovedBorrower({ creditLimit: '2000.00' })
+    );
+    await openCashQuote(app, '3000');
+  },
+  'offline': async (context) => {
+    await showCashQuote(context);
+    await context.app.setDevice({ network: 'airplane' });
+  },
+  'rooted': async ({ app, server }) => {
+    await app.openSignedIn(await server.createApprovedBorrower(), {
+      device: { isRooted: true },
+    });
+    await openPurchaseQuote(app);
+  },
+  'expired': async (context) => {
+    const borrower = await showCashQuote(context);
+    await context.server.advanceClock(31 * 60_000);
+    await acceptShownQuote(context.app, borrower);
+    await context.app.getButton('Get a new price').waitFor();
+  },
+  'schedule': async (context) => {
+    await showCashQuote(context);
+    await context.app.getText('Full schedule').click();
+  },
+  'disclosure-sheet': async (context) => {
+    await showCashQuote(context);
+    await context.app.getText('disclosure and terms').click();
+  },
+  'pin': async (context) => {
+    await showCashQuote(context);
+    await openAcceptanceSheet(context.app);
+  },
+  'disclosure': async (context) => {
+    const loanId = await createCashLoan(context.server, await signIn(context));
+    await context.app.openLink(`gaan://loans/${loanId}/disclosure`);
+    await context.app.getButton('Save or share').waitFor();
+  },
+  'purchase-code': (context) => showPurchaseCode(context),
+  'purchase-code-online': (context) =>
+    showPurchaseCode(context, 'Dunong Computers', '32,990'),
+  'purchase-cancel': async (context) => {
+    await showPurchaseCode(context);
+    await context.app.getButton('Cancel this purchase').click();
+  },
+  'purchase-cancelled': async (context) => {
+    await showPurchaseCode(context);
+    await context.app.getButton('Cancel this purchase').click();
+    await context.app.getButton('Yes, cancel it').click();
+    await context.app.getText('Purchase cancelled').waitFor();
+  },
+  'purchase-handed-over': async (context) => {
+    const loanId = await createZeroInterestLoan(
+      context.server,
+      await signIn(context)
+    );
+    await context.app.openLink(`gaan://loans/${loanId}/purchase-code`);
+    await context.app.getText("It's yours!").waitFor();
+  },
+});
