@@ -6,9 +6,9 @@ use uuid::Uuid;
 
 use super::{
     NotificationKind,
-    text::{NotificationLanguage, TextValues, render_text},
+    text::{TextValues, render_text},
 };
-use crate::domain::{calendar::to_business_date, loan::Product, money::Money};
+use crate::domain::{calendar::to_business_date, language::Language, loan::Product, money::Money};
 
 /// Older notifications are left to the inbox.
 const MAX_UNDELIVERED_COUNT: i64 = 20;
@@ -35,12 +35,12 @@ pub(super) async fn load_notifications(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
     ids: &[Uuid],
-    language: Option<NotificationLanguage>,
+    language: Option<Language>,
 ) -> sqlx::Result<Vec<NotificationResponse>> {
     sqlx::query!(
         r#"SELECT notifications.id, kind AS "kind: NotificationKind", loan_id, reference_id,
                amount AS "amount: Money", due_date, deduplication_key, notifications.created_at, read_at,
-               language AS "language: NotificationLanguage", product AS "product?: Product", item_name
+               language AS "language: Language", product AS "product?: Product", item_name
            FROM notifications JOIN users ON users.id = user_id LEFT JOIN loans ON loans.id = loan_id
            WHERE notifications.user_id = $1 AND notifications.id = ANY($2)
            ORDER BY notifications.id DESC"#,

@@ -10,12 +10,13 @@ use uuid::Uuid;
 
 use super::{
     Notification, NotificationKind,
-    text::{NotificationLanguage, TextValues, render_text},
+    text::{TextValues, render_text},
 };
 use crate::{
     AppState,
     domain::{
         calendar::{add_days, add_months, to_instant},
+        language::Language,
         loan::Product,
         money::Money,
         policy::{OVERDUE_REMINDER_DAYS, REMINDER_START_HOUR},
@@ -67,7 +68,7 @@ impl UnpaidDueDate {
         }
     }
 
-    fn build_reminder(&self, date: NaiveDate, language: NotificationLanguage) -> Reminder {
+    fn build_reminder(&self, date: NaiveDate, language: Language) -> Reminder {
         let values = TextValues {
             amount: Some(self.amount),
             due_date: Some(self.due_date),
@@ -110,10 +111,10 @@ pub async fn list_unpaid_due_dates(
 pub(super) async fn list_upcoming_reminders(
     state: &AppState,
     user_id: Uuid,
-    language: Option<NotificationLanguage>,
+    language: Option<Language>,
 ) -> sqlx::Result<Vec<Reminder>> {
     let user = sqlx::query!(
-        r#"SELECT is_push_enabled, language AS "language: NotificationLanguage" FROM users WHERE id = $1"#,
+        r#"SELECT is_push_enabled, language AS "language: Language" FROM users WHERE id = $1"#,
         user_id,
     )
     .fetch_one(&state.pool)

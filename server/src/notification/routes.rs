@@ -7,10 +7,10 @@ use validator::Validate;
 use super::{
     queries::{self, NotificationResponse},
     reminders::{Reminder, list_upcoming_reminders},
-    text::NotificationLanguage,
 };
 use crate::{
     AppState,
+    domain::language::Language,
     http::{ApiResult, Borrower, Json, Page, PageQuery, Query, ValidJson},
 };
 
@@ -19,7 +19,7 @@ use crate::{
 pub struct NotificationLanguageQuery {
     /// The default is the language in the user's profile.
     #[param(inline)]
-    pub language: Option<NotificationLanguage>,
+    pub language: Option<Language>,
 }
 
 #[derive(Serialize, ToSchema)]

@@ -1,26 +1,16 @@
 //! Fills a notification's template for the inbox, the phone and email.
 
 use chrono::{Datelike, NaiveDate};
-use serde::Deserialize;
-use utoipa::ToSchema;
 
 use super::{
     NotificationKind,
     templates::{get_english_template, get_filipino_template},
 };
-use crate::domain::{calendar::count_days, loan::Product, money::Money};
+use crate::domain::{calendar::count_days, language::Language, loan::Product, money::Money};
 
 const FILIPINO_MONTHS: [&str; 12] = [
     "Ene", "Peb", "Mar", "Abr", "May", "Hun", "Hul", "Ago", "Set", "Okt", "Nob", "Dis",
 ];
-
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Deserialize, ToSchema, sqlx::Type)]
-#[serde(rename_all = "lowercase")]
-#[sqlx(type_name = "text", rename_all = "lowercase")]
-pub enum NotificationLanguage {
-    En,
-    Fil,
-}
 
 pub(super) struct TextValues<'a> {
     pub amount: Option<Money>,
@@ -33,14 +23,14 @@ pub(super) struct TextValues<'a> {
 /// Returns the title and the body.
 pub(super) fn render_text(
     kind: NotificationKind,
-    language: NotificationLanguage,
+    language: Language,
     values: &TextValues,
 ) -> (String, String) {
     let due_date = values.due_date.unwrap_or(values.sent_date);
     let days_until_due = count_days(values.sent_date, due_date);
     let (title, body) = match language {
-        NotificationLanguage::En => get_english_template(kind, days_until_due),
-        NotificationLanguage::Fil => get_filipino_template(kind, days_until_due),
+        Language::En => get_english_template(kind, days_until_due),
+        Language::Fil => get_filipino_template(kind, days_until_due),
     };
     let title = title.replace("{days}", &days_until_due.to_string());
     let body = body
@@ -61,10 +51,10 @@ fn get_loan_name<'a>(values: &TextValues<'a>) -> &'a str {
     })
 }
 
-fn format_date(date: NaiveDate, language: NotificationLanguage) -> String {
+fn format_date(date: NaiveDate, language: Language) -> String {
     match language {
-        NotificationLanguage::En => date.format("%b %-d").to_string(),
-        NotificationLanguage::Fil => {
+        Language::En => date.format("%b %-d").to_string(),
+        Language::Fil => {
             format!("{} {}", FILIPINO_MONTHS[date.month0() as usize], date.day())
         }
     }
@@ -104,11 +94,7 @@ mod tests {
             product: Some(Product::Installment),
             item_name: Some("TV {amount}"),
         };
-        let (_, body) = render_text(
-            NotificationKind::PaymentDue,
-            NotificationLanguage::En,
-            &values,
-        );
+        let (_, body) = render_text(NotificationKind::PaymentDue, Language::En, &values);
         assert!(
             body.starts_with("₱974.00 for your TV {amount} is due on Feb 10."),
             "{body}"
