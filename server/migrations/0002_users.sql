@@ -14,6 +14,7 @@ CREATE TABLE users (
     -- Borrowing and withdrawals wait until then after a PIN reset or a number change.
     security_hold_until timestamptz,
     deletion_requested_at timestamptz,
+    erased_at timestamptz,
     email text,
     language text NOT NULL DEFAULT 'en' CHECK (language IN ('en', 'fil')),
     is_push_enabled boolean NOT NULL DEFAULT true,
@@ -21,6 +22,8 @@ CREATE TABLE users (
     created_at timestamptz NOT NULL,
     CHECK ((role = 'cashier') = (store_id IS NOT NULL))
 );
+
+CREATE INDEX ON users (store_id) WHERE store_id IS NOT NULL;
 
 CREATE TABLE sessions (
     id uuid PRIMARY KEY,
