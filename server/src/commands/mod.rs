@@ -1,6 +1,11 @@
 //! The commands of the production binary.
 
+mod import;
+mod reencrypt;
 mod serve;
+mod staff;
+
+use std::path::PathBuf;
 
 use anyhow::{Context, ensure};
 use clap::{Args, Subcommand};
@@ -8,8 +13,11 @@ use sqlx::PgPool;
 
 use crate::{
     database::{MIGRATOR, connect_pool},
+    domain::{calendar::to_business_date, phone::MobileNumber},
     http::build_openapi_document,
     ledger::reconcile_ledger,
+    providers::{Clock, SystemClock},
+    secrets::{SecretSettings, Secrets},
 };
 
 #[derive(Subcommand)]
@@ -20,6 +28,40 @@ pub enum Command {
     Migrate(DatabaseSettings),
     /// Checks every wallet, loan and used credit against the ledger.
     Reconcile(DatabaseSettings),
+    /// Lets a phone number sign in to the Agent Console.
+    AddAgent(staff::StaffArguments),
+    /// Lets a phone number sign in to one store's checkout.
+    AddCashier {
+        #[command(flatten)]
+        staff: staff::StaffArguments,
+        /// The store's name.
+        #[arg(long)]
+        store: String,
+    },
+    /// Removes an agent or a cashier, and ends their sessions.
+    RemoveStaff {
+        #[arg(long, value_parser = MobileNumber::parse)]
+        phone: MobileNumber,
+        #[command(flatten)]
+        database: DatabaseSettings,
+    },
+    /// Lists the agents and cashiers.
+    ListStaff(DatabaseSettings),
+    /// Adds or updates stores and deals from a CSV file, all or nothing.
+    ImportStores {
+        file: PathBuf,
+        #[command(flatten)]
+        database: DatabaseSettings,
+        #[command(flatten)]
+        secrets: SecretSettings,
+    },
+    /// Rewrites every encrypted value under the first of ENCRYPTION_KEYS.
+    Reencrypt {
+        #[command(flatten)]
+        database: DatabaseSettings,
+        #[command(flatten)]
+        secrets: SecretSettings,
+    },
     /// Prints the OpenAPI document.
     Openapi,
 }
@@ -47,10 +89,31 @@ impl DatabaseSettings {
 
 impl Command {
     pub async fn run(self) -> anyhow::Result<()> {
+        let now = SystemClock.now();
         match self {
             Self::Serve(arguments) => serve::run_server(*arguments).await?,
             Self::Migrate(database) => MIGRATOR.run(&database.connect().await?).await?,
             Self::Reconcile(database) => print_differences(&database.connect().await?).await?,
+            Self::AddAgent(staff) => staff::add_staff(&staff, None, now).await?,
+            Self::AddCashier { staff, store } => {
+                staff::add_staff(&staff, Some(&store), now).await?
+            }
+            Self::RemoveStaff { phone, database } => {
+                staff::remove_staff(&database.connect().await?, &phone).await?
+            }
+            Self::ListStaff(database) => staff::print_staff(&database.connect().await?).await?,
+            Self::ImportStores {
+                file,
+                database,
+                secrets,
+            } => {
+                let (pool, secrets) = (database.connect().await?, Secrets::new(&secrets)?);
+                import::import_stores(&pool, &secrets, &file, to_business_date(now)).await?;
+            }
+            Self::Reencrypt { database, secrets } => {
+                reencrypt::reencrypt_values(&database.connect().await?, &Secrets::new(&secrets)?)
+                    .await?;
+            }
             Self::Openapi => println!("{}", build_openapi_document().to_pretty_json()?),
         }
         Ok(())

@@ -17,6 +17,7 @@ const DECIMAL_PLACES: u32 = 4;
     PartialEq,
     Eq,
     PartialOrd,
+    Hash,
     Ord,
     Serialize,
     Deserialize,

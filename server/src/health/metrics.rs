@@ -18,6 +18,7 @@ use prometheus_client::{
 
 use crate::{
     AppState,
+    chat::measure_queue,
     http::{ApiError, ApiResult},
 };
 
@@ -47,10 +48,12 @@ impl Metrics {
         let now = state.now();
         let backlog = sqlx::query!(
             r#"SELECT (SELECT min(run_at) FROM jobs) AS oldest_job_at,
-                   (SELECT count(*) FROM jobs WHERE failure_count > 0) AS "failing_job_count!""#
+                   (SELECT count(*) FROM jobs WHERE failure_count > 0) AS "failing_job_count!",
+                   (SELECT count(*) FROM notifications WHERE next_push_at IS NOT NULL) AS "unsent_count!""#
         )
         .fetch_one(&state.pool)
         .await?;
+        let chat_queue = measure_queue(&state.pool, now).await?;
         let count_seconds_since = |start: Option<DateTime<Utc>>| {
             start.map_or(0, |start| (now - start).num_seconds().max(0))
         };
@@ -76,6 +79,21 @@ impl Metrics {
                 "database_connections",
                 "Open connections of this replica",
                 state.pool.size().into(),
+            ),
+            (
+                "unsent_notifications",
+                "Reminders and other pushes that no device has acknowledged",
+                backlog.unsent_count,
+            ),
+            (
+                "chat_waiting_threads",
+                "Borrowers who wait for a reply",
+                chat_queue.waiting_count,
+            ),
+            (
+                "chat_longest_wait_seconds",
+                "The longest current wait for a reply",
+                chat_queue.longest_wait_seconds,
             ),
         ] {
             registry.register(name, help, ConstGauge::new(value));

@@ -33,7 +33,7 @@ pub struct PayoutAccountInput {
 
 pub struct ValidPayoutAccount {
     pub(super) institution: Institution,
-    pub(super) account_number: String,
+    pub account_number: String,
 }
 
 impl PayoutAccountInput {
