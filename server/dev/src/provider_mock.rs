@@ -1,18 +1,19 @@
-//! Serves the fake payment and SMS gateways over HTTP, for the production adapters to call.
+//! Serves the fake gateways and the fake storage over HTTP, for the production adapters to call.
 
 use std::net::SocketAddr;
 
 use axum::{
     Json, Router,
-    extract::{Query, Request, State},
+    body::Bytes,
+    extract::{Path, Query, Request, State},
     http::{StatusCode, header},
     middleware::{Next, from_fn},
     response::{IntoResponse, Response},
-    routing::{get, post},
+    routing::{get, post, put},
 };
 use gaan_server::providers::{
     CollectionRequest, DisbursementRequest, Gateway, GatewayError, GatewayResult,
-    MerchantPaymentRequest, SmsSender,
+    MerchantPaymentRequest, ObjectStorage, SmsSender,
 };
 use serde::{Deserialize, Serialize};
 use serde_json::json;
@@ -46,6 +47,7 @@ pub async fn start_provider_mock(fakes: Fakes) -> std::io::Result<SocketAddr> {
         .route("/transactions", get(find_transaction))
         .route("/messages", post(send_sms))
         .layer(from_fn(require_api_key))
+        .route("/gaan/{*key}", put(put_object))
         .with_state(fakes);
     let listener = TcpListener::bind("127.0.0.1:0").await?;
     let address = listener.local_addr()?;
@@ -139,6 +141,18 @@ async fn find_transaction(
 async fn send_sms(State(fakes): State<Fakes>, Json(request): Json<SmsRequest>) -> StatusCode {
     match fakes.sms.send_sms(&request.phone, &request.body).await {
         Ok(()) => StatusCode::ACCEPTED,
+        Err(_) => StatusCode::BAD_GATEWAY,
+    }
+}
+
+/// Ignores the S3 signature. `tests/providers.rs` checks the adapter against a real server.
+async fn put_object(
+    State(fakes): State<Fakes>,
+    Path(key): Path<String>,
+    content: Bytes,
+) -> StatusCode {
+    match fakes.storage.put_object(&key, content).await {
+        Ok(()) => StatusCode::OK,
         Err(_) => StatusCode::BAD_GATEWAY,
     }
 }
