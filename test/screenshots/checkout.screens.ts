@@ -96,10 +96,7 @@ defineScreens('checkout', {
     await openHandedOverSale(context);
     await context.app.getButton('Done').click();
     await context.app.openTab('Sales');
-    await context.app
-      .getText(/^Completed · /)
-      .first()
-      .waitFor();
+    await context.app.getText('Completed').first().waitFor();
   },
   'sales-empty': async (context) => {
     await openCashier(context);

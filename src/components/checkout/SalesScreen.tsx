@@ -5,7 +5,15 @@ import { useRefresh } from '../../hooks';
 import { getToneColorName } from '../../theme';
 import type { Schemas } from '../../types';
 import { formatPeso, useDateFormatter } from '../../utils';
-import { EmptyState, List, ListRow, Screen, SkeletonList } from '../common';
+import {
+  EmptyState,
+  List,
+  ListRow,
+  Screen,
+  SkeletonList,
+  Stack,
+  Text,
+} from '../common';
 import { OfflineNotice, QueryContent } from '../data';
 import { DaySummary } from './components/DaySummary';
 import { StoreName } from './components/StoreName';
@@ -70,15 +78,23 @@ function SaleRow({ sale }: { sale: Schemas['Sale'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const time = useDateFormatter().formatTime(sale.createdAt);
-  const itemName = sale.itemName ?? t('checkout.sale.unnamedItem');
   return (
     <ListRow
-      title={
-        sale.customerName ? `${itemName} · ${sale.customerName}` : itemName
+      title={sale.itemName ?? t('checkout.sale.unnamedItem')}
+      subtitle={sale.customerName ? `${time} · ${sale.customerName}` : time}
+      trailing={
+        <Stack gap={4} align="flex-end">
+          <Text variant="bodyStrong" isTabular>
+            {formatPeso(sale.price)}
+          </Text>
+          <Text
+            variant="caption"
+            color={getToneColorName(SALE_STATUS_TONES[sale.status])}
+          >
+            {t(`checkout.statuses.${sale.status}`)}
+          </Text>
+        </Stack>
       }
-      subtitle={`${t(`checkout.statuses.${sale.status}`)} · ${time}`}
-      subtitleColor={getToneColorName(SALE_STATUS_TONES[sale.status])}
-      value={formatPeso(sale.price)}
       onPress={() => navigation.navigate('Sale', { saleId: sale.id })}
     />
   );

@@ -112,7 +112,7 @@ export function StoreRequestScreen({
             <SectionHeader title={t('checkout.request.term')} />
             <ChipRow
               label={t('checkout.request.term')}
-              layout="wrap"
+              layout="scroll"
               options={listTerms(offers).map((term) => ({
                 value: String(term),
                 label: String(term),

@@ -68,6 +68,22 @@ test('disables Pay while offline', async () => {
   expect(screen.getByRole('button', { name: 'Pay ₱500.00' })).toBeDisabled();
 });
 
+test('retries the bill with the purchases', async () => {
+  const server = createTestServer().refuse(
+    'get',
+    '/credit-line',
+    'internal_error'
+  );
+  await renderScreen(CreditLineScreen, { server });
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  server.on('get', '/credit-line', () => ({
+    month: '2027-01-01',
+    dueDate: '2027-02-15',
+  }));
+  await userEvent.press(retryButton);
+  expect(await screen.findByText('Feb 15')).toBeOnTheScreen();
+});
+
 test('points to an unpaid past bill', async () => {
   const server = createTestServer().on('get', '/credit-line/bills', () => ({
     items: [createBill({ billMonth: '2026-12-01', status: 'overdue' })],

@@ -42,7 +42,7 @@ export function CreditLineScreen({ navigation }: ScreenProps<'CreditLine'>) {
             month: formatMonth(unpaidPastBill.billMonth),
             amount: formatPeso(unpaidPastBill.totalUnpaid),
           })}
-          actionLabel={t('scan.receipt.seeBill')}
+          actionLabel={t('scan.creditLine.openBill')}
           onAction={() =>
             navigation.navigate('CreditBill', { loanId: unpaidPastBill.id })
           }

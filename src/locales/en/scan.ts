@@ -55,13 +55,14 @@ export const scan = {
     },
     messages: {
       pending: "This updates by itself. Please don't pay again.",
-      paid: 'Show this to the cashier.',
+      paid: 'This is on your credit line, at no interest.',
       partlyRefunded:
         'A refund lowers your bill first. Anything left goes to your wallet.',
       refunded:
         'A refund lowers your bill first. Anything left goes to your wallet.',
       failed: "The store wasn't paid. You owe nothing, and your limit is back.",
     },
+    showCashier: 'Show this to the cashier.',
     store: 'Store',
     date: 'Date',
     tip: 'Tip',
@@ -76,6 +77,7 @@ export const scan = {
     periods: { thisMonth: 'This month', pastBills: 'Past bills' },
     nextBillDue: 'Buy now, pay by',
     unpaidPastBill: 'Your {{month}} bill has {{amount}} left to pay.',
+    openBill: 'See bill',
     noPurchasesTitle: 'No purchases yet',
     noPurchasesMessage:
       'Scan a QR Ph code at any store, and pay next month at no interest.',
@@ -93,7 +95,7 @@ export const scan = {
     leftToPay: 'Left to pay for {{month}}',
     progress: '{{paid}} of {{total}} paid',
     due: 'Due {{date}}',
-    overdue: 'Overdue since {{date}}',
+    overdue: 'Overdue, was due {{date}}',
     paid: 'Fully paid',
     refunded: 'Fully refunded',
     purchases: 'Purchases',

@@ -2,7 +2,7 @@ import type { checkout as english } from '../en/checkout';
 
 export const checkout: typeof english = {
   title: 'Checkout',
-  expiresIn: 'Mag-e-expire sa {{time}}',
+  expiresIn: '{{time}} na lang ang natitira',
   tabs: {
     newSale: 'Magbenta',
     redeem: 'I-redeem',
@@ -28,7 +28,7 @@ export const checkout: typeof english = {
     dueAtStore: 'Bayad sa tindahan ngayon',
     totalCost: 'Kabuuang gastos',
     seePlan: 'Tingnan ang plan ko',
-    unavailable: 'Hindi na puwede ang bentang ito',
+    unavailable: 'Hindi na ito puwede',
     noDeals:
       'Wala nang deal ang tindahan para sa presyong ito. Magtanong sa cashier.',
   },
@@ -75,7 +75,7 @@ export const checkout: typeof english = {
     customer: 'Customer',
     downPayment: 'Down payment',
     processingFee: 'Processing fee',
-    gaanSends: 'Ipapadala ng Gaan sa inyo',
+    gaanSends: 'Ipapadala ng Gaan',
     storeOwes: 'Ibabalik ninyo sa Gaan',
     code: 'Purchase code',
     returnUntil: 'Puwedeng isauli hanggang',

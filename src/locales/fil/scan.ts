@@ -6,13 +6,13 @@ export const scan: typeof english = {
   available: '{{amount}} ang magagamit',
   blocked: 'Naka-pause ang Scan to Pay',
   offlineMessage: 'Bubukas ang scanner pagbalik ng internet mo.',
-  scanAgain: 'Mag-scan ulit',
+  scanAgain: 'Scan ulit',
   seeLoans: 'Tingnan ang mga loan ko',
   payAmount: 'Bayaran ang {{amount}}',
   storeFee: 'Fee ng tindahan',
   billDue: 'Due ng bill',
   camera: {
-    askTitle: 'Gamitin ang camera para mag-scan',
+    askTitle: 'Mag-scan gamit ang camera',
     askMessage:
       'Pambasa lang ng QR code ang camera rito. Hindi ito kumukuha o nagse-save ng litrato.',
     allow: 'Payagan ang camera',
@@ -57,7 +57,7 @@ export const scan: typeof english = {
     },
     messages: {
       pending: 'Kusa itong mag-a-update. Huwag nang magbayad ulit.',
-      paid: 'Ipakita ito sa cashier.',
+      paid: 'Nasa credit line mo ito, walang interes.',
       partlyRefunded:
         'Ibinabawas muna sa bill mo ang refund. Sa wallet mo napupunta ang sobra.',
       refunded:
@@ -65,20 +65,22 @@ export const scan: typeof english = {
       failed:
         'Hindi nabayaran ang tindahan. Wala kang utang dito, at balik na ang limit mo.',
     },
+    showCashier: 'Ipakita ito sa cashier.',
     store: 'Tindahan',
     date: 'Petsa',
     tip: 'Tip',
     refund: 'Ni-refund ng tindahan',
     walletRefund: 'Napunta sa wallet mo',
     reference: 'Reference',
-    seeBill: 'Tingnan ang bill',
-    getHelp: 'Magpatulong',
+    seeBill: 'Bill ko',
+    getHelp: 'Tulong',
   },
   creditLine: {
     title: 'Credit line',
     periods: { thisMonth: 'Ngayong buwan', pastBills: 'Mga dating bill' },
     nextBillDue: 'Bili ngayon, bayad sa',
     unpaidPastBill: 'May {{amount}} ka pang babayaran sa bill ng {{month}}.',
+    openBill: 'Tingnan ang bill',
     noPurchasesTitle: 'Wala ka pang binili',
     noPurchasesMessage:
       'I-scan ang QR Ph code ng kahit anong tindahan, at bayaran sa susunod na buwan nang walang interes.',
@@ -97,7 +99,7 @@ export const scan: typeof english = {
     leftToPay: 'Babayaran pa para sa {{month}}',
     progress: 'Bayad na ang {{paid}} sa {{total}}',
     due: 'Due sa {{date}}',
-    overdue: 'Overdue mula {{date}}',
+    overdue: 'Overdue, due noong {{date}}',
     paid: 'Bayad na lahat',
     refunded: 'Na-refund lahat',
     purchases: 'Mga binili',

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +15,8 @@ interface PurchaseListProps {
   /** The default is this month's purchases. */
   loanId?: string;
   header: ReactNode;
-  /** Refreshed with the list. */
-  headerQuery: { refetch(): Promise<unknown> };
+  /** The list loads, fails and refreshes together with this query. */
+  headerQuery: UseQueryResult;
 }
 
 const STATE_COLORS = {
@@ -33,11 +34,17 @@ export function PurchaseList({
 }: PurchaseListProps) {
   const { t } = useTranslation();
   const purchases = useCreditPurchasesQuery(loanId);
-  const refresh = useRefresh(purchases, headerQuery);
+  const query = {
+    data: headerQuery.data === undefined ? undefined : purchases.data,
+    error: purchases.error ?? headerQuery.error,
+    isFetching: purchases.isFetching || headerQuery.isFetching,
+    refetch: () => Promise.all([purchases.refetch(), headerQuery.refetch()]),
+  };
+  const refresh = useRefresh(query);
   return (
     <List
       isGrouped
-      items={purchases.data ?? []}
+      items={query.data ?? []}
       getKey={({ id }) => id}
       renderItem={(purchase) => <PurchaseRow purchase={purchase} />}
       header={header}
@@ -45,7 +52,7 @@ export function PurchaseList({
       isLoadingMore={purchases.isFetchingNextPage}
       {...refresh}
       empty={
-        <QueryContent query={purchases} skeleton={<SkeletonList />}>
+        <QueryContent query={query} skeleton={<SkeletonList />}>
           {() => (
             <EmptyState
               isCompact

@@ -37,7 +37,11 @@ export function PurchaseReceipt({ purchase, isNew }: PurchaseReceiptProps) {
       status={RESULT_STATUSES[state]}
       title={t(`scan.receipt.titles.${state}`)}
       amount={purchase.amount}
-      message={t(`scan.receipt.messages.${state}`)}
+      message={
+        state === 'paid' && isNew
+          ? t('scan.receipt.showCashier')
+          : t(`scan.receipt.messages.${state}`)
+      }
       hasConfetti={isNew && state === 'paid'}
     >
       <ListCard hasDividers={false}>

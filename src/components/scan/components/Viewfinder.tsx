@@ -64,7 +64,13 @@ export function Viewfinder({
         </Text>
       </Hint>
       <Frame>
-        <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill} aria-hidden>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 100 100"
+          style={StyleSheet.absoluteFill}
+          aria-hidden
+        >
           <Path
             d={FRAME_CORNERS}
             fill="none"
