@@ -1,4 +1,5 @@
 import type { Schemas } from '../../src/types/index.ts';
+import { acceptShownQuote } from './support/borrowing.ts';
 import { expect, test } from './support/index.ts';
 import {
   acceptStoreRequest,
@@ -24,9 +25,7 @@ test('a cashier and a borrower complete a sale on two phones', async ({
   await expect(cashierApp.getText('Customer is choosing a plan')).toBeVisible();
 
   await borrowerApp.getButton('See my plan').click();
-  await borrowerApp.page.getByRole('checkbox').click();
-  await borrowerApp.getButton('Accept ₱974 a month').click();
-  await borrowerApp.enterPin(borrower.pin);
+  await acceptShownQuote(borrowerApp, borrower);
   await expect(cashierApp.getText('Collect from the customer')).toBeVisible();
   await expect(cashierApp.getText('Maria Santos')).toBeVisible();
 
