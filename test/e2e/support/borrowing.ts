@@ -34,7 +34,10 @@ export async function openAcceptanceSheet(app: AppDriver) {
   await app.getText('Enter your PIN').waitFor();
 }
 
-export async function acceptShownQuote(app: AppDriver, { pin }: Borrower) {
+export async function acceptShownQuote(
+  app: AppDriver,
+  { pin }: Pick<Borrower, 'pin'>
+) {
   await openAcceptanceSheet(app);
   await app.enterPin(pin);
 }
