@@ -8,7 +8,7 @@ export const chat: typeof english = {
   typing: 'Nagta-type',
   loadOlder: 'Ipakita ang mga naunang message',
   deleteMessage: 'Burahin',
-  offline: 'Mag-type ka lang. Ise-send namin ito pag online ka na ulit.',
+  offline: 'Mag-type ka lang. Ise-send namin ito kapag online ka na ulit.',
   storageFailed:
     'Hindi ito na-save. Magbawas ng laman ng phone at subukan ulit.',
   replyTime: {
@@ -34,11 +34,11 @@ export const chat: typeof english = {
     },
   },
   photo: {
-    label: 'Picture',
-    add: 'Maglagay ng picture',
-    open: 'Buksan ang picture',
-    remove: 'Alisin ang picture',
-    failed: 'Hindi mabuksan ang picture. Pumili ng JPEG o PNG.',
+    label: 'Litrato',
+    add: 'Maglagay ng litrato',
+    open: 'Buksan ang litrato',
+    remove: 'Alisin ang litrato',
+    failed: 'Hindi mabuksan ang litrato. Pumili ng JPEG o PNG.',
   },
   attachment: {
     loan: 'Loan mo',

@@ -105,21 +105,21 @@ export const checkout: typeof english = {
     confirm: 'Oo, naipadala na',
   },
   cancellation: {
-    action: 'Kanselahin ang benta',
-    title: 'Kakanselahin ang benta?',
+    action: 'I-cancel ang benta',
+    title: 'I-cancel ang benta?',
     message:
       'Hindi na gagana ang code, at walang utang ang customer. Kung nasingil mo na ang {{dueAtStore}}, ibalik ito.',
     messageWithoutCash:
       'Hindi na gagana ang code, at walang utang ang customer.',
-    confirm: 'Oo, kanselahin',
+    confirm: 'Oo, i-cancel',
   },
   return: {
     action: 'Itala ang pagsasauli',
     title: 'Isinasauli ang buong item?',
     message:
-      'I-refund ang {{dueAtStore}} kay {{name}}. Kakanselahin ang loan niya, at ibabalik ng tindahan sa Gaan ang {{netProceeds}}. Hindi na ito mababawi.',
+      'I-refund ang {{dueAtStore}} kay {{name}}. Maka-cancel ang loan niya, at ibabalik ng tindahan sa Gaan ang {{netProceeds}}. Hindi na ito mababawi.',
     messageWithoutCash:
-      'Walang ire-refund kay {{name}}. Kakanselahin ang loan niya, at ibabalik ng tindahan sa Gaan ang {{netProceeds}}. Hindi na ito mababawi.',
+      'Walang ire-refund kay {{name}}. Maka-cancel ang loan niya, at ibabalik ng tindahan sa Gaan ang {{netProceeds}}. Hindi na ito mababawi.',
     confirm: 'Oo, itala',
   },
   sales: {

@@ -2,7 +2,7 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   back: 'Bumalik',
-  cancel: 'Kanselahin',
+  cancel: 'I-cancel',
   choose: 'Pumili ng isa',
   chooseDate: 'Pumili ng petsa',
   clear: 'Burahin',
@@ -41,15 +41,15 @@ export const common: typeof english = {
     title: 'Ilagay ang PIN mo',
     forgot: 'Nakalimutan ang PIN?',
     delete: 'Burahin ang huling numero',
-    face: 'I-confirm gamit ang mukha',
-    fingerprint: 'I-confirm gamit ang fingerprint',
+    face: 'Kumpirmahin gamit ang mukha',
+    fingerprint: 'Kumpirmahin gamit ang fingerprint',
     progress: '{{entered}} sa {{total}} numero ang nailagay',
   },
   status: {
     done: 'Tapos na',
     current: 'Kasalukuyan',
     due: 'Dapat nang bayaran',
-    overdue: 'Lampas na sa due date',
+    overdue: 'Overdue',
     failed: 'Hindi natuloy',
     upcoming: 'Paparating',
     locked: 'Naka-lock',

@@ -9,7 +9,8 @@ export const glossary: typeof english = {
   },
   downPayment: {
     title: 'Down payment',
-    meaning: 'Ang bahagi ng presyo na babayaran mo sa store pagkuha ng item.',
+    meaning:
+      'Ang bahagi ng presyo na babayaran mo sa tindahan pagkuha ng item.',
     detail:
       'Huhulugan mo buwan-buwan ang natitira. May mga deal na walang down.',
     example: 'Ang 10% down sa ₱12,000 na phone ay ₱1,200.',
@@ -17,7 +18,7 @@ export const glossary: typeof english = {
   amountFinanced: {
     title: 'Halagang inutang',
     meaning: 'Ang halaga ng loan, bawas ang down payment mo.',
-    detail: 'Ito ang mababawas sa credit limit mo.',
+    detail: 'Ito ang mababawas sa limit mo.',
     example: '₱12,000 bawas ang ₱1,200 na down: ₱10,800 ang inutang.',
   },
   monthlyRate: {
@@ -30,7 +31,8 @@ export const glossary: typeof english = {
   interest: {
     title: 'Interes',
     meaning: 'Ang bayad sa paghiram, dagdag sa halaga ng loan.',
-    detail: 'Kasama na ito sa buwanang hulog mo. Mas maikling term, mas tipid.',
+    detail:
+      'Kasama na ito sa buwanang hulog mo. Mas maikling hulugan, mas tipid.',
     example:
       'Ang ₱10,000 sa 2% kada buwan nang 6 na buwan ay may ₱1,200 na interes.',
   },
@@ -39,7 +41,7 @@ export const glossary: typeof english = {
     meaning:
       'Isang beses na bayad sa pag-asikaso ng loan. Wala nito ang mga 0% deal.',
     detail:
-      'Ibinabawas ito sa cash loan, o binabayaran sa store. Hindi ito kasama sa buwanang hulog.',
+      'Ibinabawas ito sa cash loan, o binabayaran sa tindahan. Hindi ito kasama sa buwanang hulog.',
     example:
       'Kung ₱20,000 ang hiram at ₱2,690 ang fee, ₱17,310 ang matatanggap mo.',
   },
@@ -55,7 +57,7 @@ export const glossary: typeof english = {
     title: 'Net proceeds',
     meaning: 'Ang halagang inutang, bawas ang processing fee.',
     detail:
-      'Sa cash loan, ito ang matatanggap mo. Sa pagbili, ito ang ipapadala namin sa store.',
+      'Sa cash loan, ito ang matatanggap mo. Sa pagbili, ito ang ipapadala namin sa tindahan.',
     example: '₱20,000 bawas ang ₱2,690 na fee: ₱17,310.',
   },
   financeCharge: {
@@ -68,8 +70,9 @@ export const glossary: typeof english = {
   totalCost: {
     title: 'Kabuuang babayaran',
     meaning: 'Lahat ng babayaran mo, mula umpisa hanggang dulo.',
-    detail: 'Kasama ang lahat ng buwanang hulog at anumang babayaran sa store.',
-    example: '₱1,200 sa store at 12 hulog na ₱900: ₱12,000 lahat.',
+    detail:
+      'Kasama ang lahat ng buwanang hulog at anumang babayaran sa tindahan.',
+    example: '₱1,200 sa tindahan at 12 hulog na ₱900: ₱12,000 lahat.',
   },
   installment: {
     title: 'Buwanang hulog',
@@ -105,7 +108,8 @@ export const glossary: typeof english = {
   },
   creditLine: {
     title: 'Credit line',
-    meaning: 'I-scan ang QR Ph ng store ngayon, sa susunod na buwan ang bayad.',
+    meaning:
+      'I-scan ang QR Ph ng tindahan ngayon, sa susunod na buwan ang bayad.',
     detail:
       'Iisang bill ang lahat ng binili mo sa isang buwan, walang interes at walang fee.',
     example: 'Gumastos ng ₱500 sa Mayo 20, bayaran ang ₱500 hanggang Hunyo 15.',
@@ -113,10 +117,10 @@ export const glossary: typeof english = {
   flexi: {
     title: 'Flexi',
     meaning:
-      'Iurong ang susunod na due date, o dagdagan ang buwan para lumiit ang hulog.',
+      'Ilipat ang susunod na due date, o dagdagan ang buwan para lumiit ang hulog.',
     detail:
       'Isang beses kada 3 buwan sa loan na hindi overdue. Makikita mo muna kung may bayad.',
-    example: 'Sa 15 ang sahod? Iurong nang 5 araw ang hulog na due sa 10.',
+    example: 'Sa 15 ang sahod? Iusog nang 5 araw ang hulog na due sa 10.',
   },
   cashback: {
     title: 'Cashback',

@@ -28,7 +28,7 @@ export const home: typeof english = {
     apply: 'Mag-apply',
     choose: 'Ano ang kailangan mo?',
     shop: 'Bumili nang hulugan',
-    shopHint: 'Sa partner store, may 0% din',
+    shopHint: 'Sa partner na tindahan, may 0% din',
     cash: 'Humiram ng cash',
     cashHint: 'Diretso sa bank o e-wallet mo',
   },

@@ -12,7 +12,7 @@ export const inbox: typeof english = {
   permission: {
     title: 'Para hindi makalimutan ang due date',
     purpose:
-      'I-allow ang notifications para sa mga paalala at update sa account mo. Walang ads.',
+      'Payagan ang notifications para sa mga paalala at update sa account mo. Walang ads.',
     blocked: 'Naka-off ang notifications ng Gaan sa settings ng phone mo.',
     allow: 'I-on',
     openSettings: 'Buksan ang Settings',

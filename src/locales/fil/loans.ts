@@ -9,7 +9,7 @@ export const loans: typeof english = {
   names: {
     bill: 'Credit bill ng {{month}}',
     cash: 'Cash loan',
-    purchase: 'Binili sa store',
+    purchase: 'Binili sa tindahan',
   },
   due: {
     today: 'Due ngayon',
@@ -21,7 +21,7 @@ export const loans: typeof english = {
   stages: {
     awaitingHandover: 'Kukunin pa',
     sending: 'Ipinapadala',
-    openBill: 'Bukas pa',
+    openBill: 'Open pa',
     closed: 'Bayad na',
     cancelled: 'Cancelled',
   },
@@ -35,7 +35,7 @@ export const loans: typeof english = {
     payOffline: 'Magbayad kapag online na',
     noActive: 'Walang active na loan',
     noActiveHint: 'Dito lalabas ang mga hulugan, cash loan at Scan to Pay mo.',
-    browse: 'Tingnan ang mga store',
+    browse: 'Tingnan ang mga tindahan',
     noClosed: 'Wala pang tapos na loan',
     noClosedHint:
       'Dito mapupunta ang mga nabayaran mo na, kasama ang certificate.',
@@ -58,14 +58,14 @@ export const loans: typeof english = {
     awaitingHandover: {
       title: 'Kunin na ang item mo',
       message:
-        "Ibigay sa store ang purchase code mo. Wala kang babayaran sa amin hangga't wala pa ang item.",
+        "Ibigay sa tindahan ang purchase code mo. Wala kang babayaran sa amin hangga't wala pa ang item.",
     },
     sending: {
       title: 'Papunta na ang cash mo',
       message: 'Magsisimula lang ang bayad kapag naipadala na ito.',
     },
     openBill: {
-      title: 'Bukas pa ang bill na ito',
+      title: 'Open pa ang bill na ito',
       message:
         'Madadagdag dito ang mga bibilhin mo hanggang katapusan. Puwedeng magbayad kahit kailan.',
     },
@@ -103,7 +103,7 @@ export const loans: typeof english = {
     },
     downPayment: 'Down payment',
     processingFee: 'Processing fee',
-    monthlyRate: 'Rate kada buwan',
+    monthlyRate: 'Interes kada buwan',
     paidSoFar: 'Naibayad na',
     startDate: 'Nagsimula noong',
   },

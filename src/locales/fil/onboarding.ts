@@ -8,7 +8,7 @@ export const onboarding: typeof english = {
     message: 'Mga 3 minuto lang ito. Maghanda ng isang valid ID.',
     fullName: 'Buong pangalan',
     fullNameHint: 'Gaya ng nasa ID mo, una ang pangalan.',
-    birthDate: 'Kaarawan',
+    birthDate: 'Birthday',
     citizenship: 'Citizenship',
   },
   citizenships: {
@@ -115,10 +115,10 @@ export const onboarding: typeof english = {
   location: {
     title: 'Kumpirmahin ang lugar mo',
     message:
-      'Opsyonal ito, at nakakatulong para walang ibang makapag-apply gamit ang pangalan mo.',
+      'Optional ito, at nakakatulong para walang ibang makapag-apply gamit ang pangalan mo.',
     notice:
-      'Isang beses lang namin kukunin ang tinatayang lokasyon mo, para makitang nasa Pilipinas ka. Hindi ka namin susundan.',
-    share: 'Ibahagi ang lokasyon ko',
+      'Isang beses lang namin kukunin ang tinatayang lokasyon mo, para makitang nasa Pilipinas ka. Hindi ka namin ita-track.',
+    share: 'I-share ang lokasyon ko',
     skip: 'Magpatuloy nang wala nito',
     refused: 'Naka-off ang lokasyon para sa Gaan',
     noFix: 'Hindi namin makita ang lokasyon mo',
@@ -136,7 +136,7 @@ export const onboarding: typeof english = {
     confirm: 'Tama na, mag-set ng PIN',
     incomplete: 'Punan muna ang kulang.',
     noLocation:
-      'Hindi ibinahagi ang lokasyon. Ang pinili mong probinsya ang gagamitin namin.',
+      'Hindi na-share ang lokasyon. Ang pinili mong probinsya ang gagamitin namin.',
     consent:
       'Sa pagkumpirma, sinasabi mong totoo ang mga ito at pumapayag kang gamitin namin para sa limit mo. Libre ang pag-apply.',
   },
@@ -179,7 +179,7 @@ export const onboarding: typeof english = {
       'Sa mga nakatira sa Pilipinas lang puwedeng magpahiram ang Gaan.',
     face_check_failed: 'Hindi malinaw ang mukha mo sa selfie.',
     duplicate_id:
-      'Nasa ibang account na ang ID mo. Kung nagpalit ka ng numero, sabihin sa chat.',
+      'Nasa ibang account na ang ID mo. Kung nagpalit ka ng number, sabihin sa chat.',
     income_low: 'Mas mababa ang kita mo sa kaya naming awtomatikong aprubahan.',
     income_high:
       'Mas mataas ang kita mo sa kaya naming awtomatikong aprubahan.',

@@ -11,7 +11,7 @@ export const payment: typeof english = {
     dueOn: '{{title}} · due sa {{date}}',
     overdueSince: '{{title}} · due noong {{date}}',
     modes: {
-      due: 'Due ngayon',
+      due: 'Halagang due',
       payoff: 'Bayaran lahat',
       other: 'Ibang halaga',
     },
@@ -62,7 +62,7 @@ export const payment: typeof english = {
     search: 'Maghanap ng paraan',
     noMatchTitle: 'Walang nahanap',
     noMatchMessage:
-      'Tingnan ang spelling, o gamitin ang QR Ph. Gumagana ito sa kahit anong bank o e-wallet app.',
+      'I-check ang spelling, o gamitin ang QR Ph. Gumagana ito sa kahit anong bank o e-wallet app.',
     lastUsed: 'Huling ginamit · {{details}}',
     range: '{{min}} hanggang {{max}}',
     from: 'Mula {{min}}',
@@ -91,9 +91,9 @@ export const payment: typeof english = {
     posting: {
       instant: 'Lalabas dito ang resibo mo pagkabayad mo.',
       minutes:
-        'Papasok ito sa loob ng ilang minuto, o kinabukasan sa ilang branch. Bilang ito mula sa oras ng pagbayad mo.',
+        'Papasok ito sa loob ng ilang minuto, o kinabukasan sa ilang branch. Ang oras ng pagbayad mo ang susundin namin.',
       three_banking_days:
-        'Puwedeng umabot nang 3 banking days bago pumasok. Bilang ito mula sa oras ng pagbayad mo.',
+        'Puwedeng umabot nang 3 banking days bago pumasok. Ang oras ng pagbayad mo ang susundin namin.',
     },
   },
   link: {
@@ -127,7 +127,7 @@ export const payment: typeof english = {
   alreadyPaid: {
     action: 'Nakabayad na ako',
     notReceived:
-      'Hindi pa ito dumarating sa amin. Huwag magbayad ulit: bilang ito mula sa oras ng pagbayad mo.',
+      'Hindi pa ito dumarating sa amin. Huwag magbayad ulit: ang oras ng pagbayad mo ang susundin namin.',
   },
   failure: {
     expired: {
@@ -140,7 +140,7 @@ export const payment: typeof english = {
     },
     adviceTitle: 'Nakabayad na? Huwag magbayad ulit.',
     adviceMessage:
-      'Pagdating nito sa amin, bilang ito mula sa oras ng pagbayad mo.',
+      'Pagdating nito sa amin, ang oras ng pagbayad mo ang susundin namin.',
     startAgain: 'Gumawa ng bagong bayad',
   },
   receipt: {

@@ -16,7 +16,7 @@ export const profile: typeof english = {
     title: 'Mga payout account',
     purpose:
       'Dito namin ipinapadala ang cash loan at ang wini-withdraw mo sa wallet.',
-    institution: 'Bangko o e-wallet',
+    institution: 'Bank o e-wallet',
     number: {
       bank: 'Account number',
       ewallet: 'Mobile number ng e-wallet',
@@ -39,7 +39,7 @@ export const profile: typeof english = {
     pushDetail: 'Due date, bayad, at sagot sa chat',
     email: 'Sa email',
     noEmail: 'Ilagay ang email mo sa ibaba',
-    emailLabel: 'Email (opsyonal)',
+    emailLabel: 'Email (optional)',
     emailHint: 'Para sa mga paalala at update tungkol sa account mo.',
     emailSaved: 'Na-save na',
   },
@@ -62,7 +62,7 @@ export const profile: typeof english = {
   },
   changePin: {
     title: 'Palitan ang PIN',
-    currentTitle: 'Ilagay ang PIN mo ngayon',
+    currentTitle: 'Ilagay ang kasalukuyang PIN mo',
     currentMessage: 'Pagkatapos, pipili ka ng bago.',
     done: 'Napalitan na ang PIN',
   },

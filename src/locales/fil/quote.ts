@@ -13,16 +13,16 @@ export const quote: typeof english = {
   priceHeld: 'Naka-hold {{time}}',
   priceExpired: 'Expired na',
   renew: 'Kumuha ng bagong presyo',
-  consent: 'Nabasa ko ang <disclosure>disclosure at terms</disclosure>',
-  consentLabel: 'Nabasa ko ang disclosure at terms',
+  consent: 'Nabasa ko ang <disclosure>disclosure at mga tuntunin</disclosure>',
+  consentLabel: 'Nabasa ko ang disclosure at mga tuntunin',
   consentRequired: 'Basahin ang disclosure, tapos i-check ang box.',
   acceptCash: 'Tanggapin ang {{amount}}',
   acceptPurchase: 'Tanggapin: {{amount}} kada buwan',
   pinMessage:
     '{{amount}} ang hulog mo kada buwan sa loob ng {{months}}. {{total}} lahat-lahat.',
   rootedDevice:
-    'Rooted o jailbroken ang phone na ito, kaya hindi ligtas manghiram dito. Puwede mo pa ring tingnan at bayaran ang mga loan mo.',
-  nextPayment: 'Susunod na hulog',
+    'Rooted o jailbroken ang phone na ito, kaya hindi ligtas humiram dito. Puwede mo pa ring tingnan at bayaran ang mga loan mo.',
+  nextPayment: 'Susunod na bayad',
   viewLoan: 'Tingnan ang loan ko',
   refusals: {
     limit_exceeded: {
@@ -50,7 +50,7 @@ export const quote: typeof english = {
     downPayment: 'Down payment',
     amountFinanced: 'Halagang inutang',
     processingFee: 'Processing fee',
-    interest: 'Interest, {{rate}} kada buwan',
+    interest: 'Interes, {{rate}} kada buwan',
     financeCharge: 'Finance charge',
     netProceeds: 'Net proceeds',
     effectiveRate: 'Effective rate',
@@ -58,7 +58,7 @@ export const quote: typeof english = {
     effectiveYearlyRate: 'Effective rate kada taon',
     dueAtStore: 'Babayaran sa tindahan',
     totalRepayable: 'Kabuuang hulog',
-    totalCost: 'Kabuuang gastos',
+    totalCost: 'Kabuuang babayaran',
   },
   schedule: {
     title: 'Buong schedule',
@@ -86,28 +86,29 @@ export const quote: typeof english = {
       dueDate: 'Due date',
       amountDue: 'Hulog',
       principal: 'Principal',
-      interest: 'Interest',
+      interest: 'Interes',
       balance: 'Natitira',
     },
     rowDetail:
-      'Interest {{interest}}\nPrincipal {{principal}}\nNatitira {{balance}}',
+      'Interes {{interest}}\nPrincipal {{principal}}\nNatitira {{balance}}',
     feeTiming: {
       cash: 'Ibabawas ang processing fee sa cash na ipapadala namin. Hindi ito kasama sa buwanang hulog.',
       installment:
         'Sa tindahan binabayaran ang down payment at processing fee, kung mayroon. Hindi ito kasama sa buwanang hulog.',
     },
     noOtherCharges:
-      'Walang late fee, payment fee o multa sa maagang pagbabayad. Sagot ng nagpahiram ang stamp tax.',
+      'Walang late fee, payment fee o penalty sa maagang pagbabayad. Sagot ng nagpahiram ang stamp tax.',
     earlyPayoff:
-      'Puwede mong bayaran nang buo kahit kailan, at hindi na sisingilin ang interest ng mga susunod na buwan. Sa cooling-off period, wala ka ring processing fee.',
-    readTerms: 'Basahin ang terms',
+      'Puwede mong bayaran nang buo kahit kailan, at hindi na sisingilin ang interes ng mga susunod na buwan. Sa cooling-off period, wala ka ring processing fee.',
+    readTerms: 'Basahin ang mga tuntunin',
     share: 'I-save o i-share',
   },
   purchase: {
     title: 'Binili mo',
     code: 'Purchase code',
-    qrLabel: 'QR code na i-scan ng cashier',
-    deadline: 'Valid hanggang {{time}}. Paglampas, libre itong maka-cancel.',
+    qrLabel: 'QR code na ii-scan ng cashier',
+    deadline:
+      'Valid hanggang {{time}}. Paglampas, kusa itong maka-cancel nang walang bayad.',
     redeem: {
       inStore: 'Ipakita ang code sa cashier',
       online: 'Ilagay ang code sa checkout ng tindahan',
@@ -132,7 +133,7 @@ export const quote: typeof english = {
     },
     handedOver: {
       inStore: 'Sa iyo na!',
-      online: 'Padating na!',
+      online: 'Parating na!',
       message:
         'Kinumpirma na ng {{store}} ang binili mo. Papaalalahanan ka namin bago ang bawat due date.',
     },
@@ -140,7 +141,7 @@ export const quote: typeof english = {
       title: 'Na-cancel ang pagbili',
       borrower: 'Wala kang utang dito, at bumalik na ang limit mo.',
       cashier:
-        'Kinansela ito ng tindahan. Wala kang utang dito, at bumalik na ang limit mo.',
+        'Na-cancel ito ng tindahan. Wala kang utang dito, at bumalik na ang limit mo.',
       expired:
         'Hindi ito nakuha sa loob ng 7 araw. Wala kang utang dito, at bumalik na ang limit mo.',
     },

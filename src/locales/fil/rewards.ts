@@ -8,7 +8,7 @@ export const rewards: typeof english = {
   stepsLeft_one: '{{count}} pang on-time na bayad, Tier {{tier}} ka na',
   stepsLeft_other: '{{count}} pang on-time na bayad, Tier {{tier}} ka na',
   topTier: 'Nasa pinakamataas na tier ka na',
-  rateDrop: 'Bababa ang cash rate mo mula {{rate}} hanggang {{nextRate}}',
+  rateDrop: 'Mula {{rate}}, magiging {{nextRate}} na lang ang cash rate mo',
   lowestRate: 'Sa iyo ang pinakamababang cash rate, {{rate}} kada buwan',
   streak: 'On-time streak',
   cashback: 'Cashback',

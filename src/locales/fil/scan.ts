@@ -3,7 +3,7 @@ import type { scan as english } from '../en/scan';
 export const scan: typeof english = {
   title: 'Scan to Pay',
   hint: 'Itapat sa QR Ph code ng tindahan',
-  available: '{{amount}} ang magagamit',
+  available: '{{amount}} ang puwedeng gamitin',
   blocked: 'Naka-pause ang Scan to Pay',
   offlineMessage: 'Bubukas ang scanner pagbalik ng internet mo.',
   scanAgain: 'Scan ulit',
@@ -36,9 +36,9 @@ export const scan: typeof english = {
   pay: {
     amount: 'Halaga',
     fixedAmount: 'Itinakda ng tindahan',
-    tip: 'Tip (kung gusto mo)',
+    tip: 'Tip (optional)',
     feeUnknown: 'Idadagdag sa halaga',
-    availableLimit: 'Magagamit na limit',
+    availableLimit: 'Puwede pang gamitin',
     interest: 'Interes',
     noInterest: 'Wala',
     overCap: 'Hanggang {{amount}} lang kada bayad',
@@ -96,7 +96,7 @@ export const scan: typeof english = {
   },
   bill: {
     title: 'Credit bill',
-    leftToPay: 'Babayaran pa para sa {{month}}',
+    leftToPay: 'Natitirang babayaran para sa {{month}}',
     progress: 'Bayad na ang {{paid}} sa {{total}}',
     due: 'Due sa {{date}}',
     overdue: 'Overdue, due noong {{date}}',

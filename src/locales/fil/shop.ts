@@ -22,7 +22,7 @@ export const shop: typeof english = {
     both: 'May online din',
   },
   deal: {
-    zeroInterest: '0% interest',
+    zeroInterest: '0% interes',
     monthlyRate: '{{rate}} kada buwan',
     noDownPayment: 'walang down',
     downPayment: '{{rate}} na down',

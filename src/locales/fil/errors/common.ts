@@ -28,7 +28,7 @@ export const commonErrors: typeof english = {
   text_invalid: 'May character dito na hindi namin ma-save.',
   rate_limited: 'Masyadong maraming subok. Maghintay muna sandali.',
   internal_error: 'Nagkaproblema sa amin. Pakisubukan ulit.',
-  service_unavailable: 'Abala ang Gaan ngayon. Pakisubukan ulit.',
+  service_unavailable: 'Busy ang Gaan ngayon. Pakisubukan ulit.',
   not_approved: 'Kailangan munang maaprubahan ang application mo.',
   limit_exceeded: 'Lampas sa natitirang limit mo',
   borrowing_overdue: 'Bayaran muna ang overdue para makahiram ulit.',
@@ -39,7 +39,7 @@ export const commonErrors: typeof english = {
   security_hold:
     'Para sa seguridad mo, maghintay ng 24 oras matapos mag-reset ng PIN o magpalit ng number.',
   wallet_insufficient: 'Kulang ang laman ng wallet mo.',
-  loan_ended: 'Sarado o kanselado na ang loan na ito.',
+  loan_ended: 'Tapos o cancelled na ang loan na ito.',
   loan_not_disbursed:
     'Magsisimula ang loan na ito kapag natanggap mo na ang item o cash.',
 };

@@ -7,7 +7,7 @@ export const onboardingErrors: typeof english = {
   photo_limited: 'Sobrang dami nang naipadalang litrato. Subukan ulit mamaya.',
   full_name_invalid:
     'Ilagay ang pangalan at apelyido gaya ng nasa ID, walang numero.',
-  birth_date_invalid: 'Pakitingnan ulit ang kaarawan mo.',
+  birth_date_invalid: 'Pakitingnan ulit ang birthday mo.',
   locality_unknown: 'Piliin ang lungsod o bayan mo sa listahan.',
   id_number_invalid: 'Hindi tugma ang numero sa ganitong ID.',
   id_number_is_psn:

@@ -10,5 +10,5 @@ export const quoteErrors: typeof english = {
   rate_changed: 'Nagbago ang rate mo. Tingnan ang bagong presyo.',
   store_request_mismatch: 'Iba ang presyo o tindahan sa QR ng cashier.',
   quote_expired: 'Expired na ang presyong ito. Kumuha ng bago.',
-  quote_accepted: 'Natanggap mo na ang loan na ito. Nasa Loans na ito.',
+  quote_accepted: 'Tinanggap mo na ang loan na ito. Makikita ito sa Mga loan.',
 };
