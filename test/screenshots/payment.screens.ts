@@ -73,7 +73,7 @@ defineScreens('payment', {
   },
   'pay-payoff': async (context) => {
     await openLargeLoan(context, 'Pay off');
-    await context.app.getText('12 installments').waitFor();
+    await context.app.getText('All remaining installments').waitFor();
   },
   'pay-other': async (context) => {
     await openLargeLoan(context, 'Other amount');

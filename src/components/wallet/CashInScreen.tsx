@@ -97,7 +97,9 @@ export function CashInScreen({ navigation }: ScreenProps<'CashIn'>) {
           label: formatPesoShort(value),
         }))}
         value={amount ?? null}
-        onChange={fieldProps.onChangeText}
+        onChange={(value) =>
+          fieldProps.onChangeText(formatPesoShort(value).replace('₱', ''))
+        }
       />
       <SectionHeader title={t('wallet.cashIn.methodTitle')} />
       <QueryContent query={methods} skeleton={<SkeletonList rowCount={4} />}>

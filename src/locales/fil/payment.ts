@@ -77,6 +77,7 @@ export const payment: typeof english = {
     installment: 'Hulog sa {{date}}',
     partOfInstallment: 'Bahagi ng {{date}}',
     installments: '{{installmentCount}} hulog',
+    remainingInstallments: 'Lahat ng natitirang hulog',
     excess: 'Sobra, nasa wallet mo',
     savings: 'Tipid mo',
     cashback: 'Cashback',
@@ -84,7 +85,7 @@ export const payment: typeof english = {
   },
   pending: {
     status: 'Hinihintay ang bayad mo',
-    deadline: '{{name}} · bayaran bago mag-{{time}}',
+    deadline: '{{name}} · hanggang {{time}}',
     preparingTitle: 'Kumokonekta sa {{name}}',
     preparingMessage:
       'Medyo natatagalan. Lalabas dito maya-maya kung paano magbayad. Wala pang nababawas sa iyo.',

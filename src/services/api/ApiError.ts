@@ -52,6 +52,15 @@ export function hasErrorCode(
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** True for a failure after which the server may still have applied the request. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    !error.isRefusal &&
+    !hasErrorCode(error, 'request_in_progress', 'previous_request_applied')
+  );
+}
+
 function isProblem(body: unknown): body is Schemas['Problem'] {
   return typeof body === 'object' && body !== null && 'code' in body;
 }

@@ -1,4 +1,4 @@
-export { ApiError, hasErrorCode } from './ApiError';
+export { ApiError, hasErrorCode, isOutcomeUnknown } from './ApiError';
 export type { ErrorCode, FieldError } from './ApiError';
 export { createApiClient, createAuthHeaders, unwrap } from './createApiClient';
 export type { ApiClient } from './createApiClient';

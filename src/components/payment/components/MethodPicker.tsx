@@ -31,6 +31,11 @@ export function MethodPicker({
   const pinnedMethods = offeredMethods.filter(({ id }) =>
     ['wallet', methods.lastUsed, value?.id].includes(id)
   );
+  const listedGroups = GATEWAY_GROUPS.filter((group) =>
+    offeredMethods.some(
+      (method) => method.group === group && !pinnedMethods.includes(method)
+    )
+  );
 
   function handleGroupPress(group: MethodGroup) {
     const [firstMethod, ...otherMethods] = offeredMethods.filter(
@@ -72,7 +77,7 @@ export function MethodPicker({
         </Stack>
       )}
       <ListCard>
-        {GATEWAY_GROUPS.map((group) => (
+        {listedGroups.map((group) => (
           <ListRow
             key={group}
             icon={GROUP_ICONS[group]}

@@ -20,16 +20,16 @@ export function MethodRow({
 }: MethodRowProps) {
   const { t } = useTranslation();
   const { describeMethod, getMethodName } = useMethodText(walletBalance);
-  const details = describeMethod(method);
+  const name = getMethodName(method);
   return (
     <RadioRow
       icon={GROUP_ICONS[method.group]}
-      title={getMethodName(method)}
-      subtitle={
+      title={
         isLastUsed && method.id !== 'wallet'
-          ? t('payment.methods.lastUsed', { details })
-          : details
+          ? t('payment.methods.lastUsed', { name })
+          : name
       }
+      subtitle={describeMethod(method)}
       isSelected={isSelected}
       onPress={onPress}
     />

@@ -17,7 +17,7 @@ export function PayAmount({ loan, form }: PayAmountProps) {
   const { formatShortDate } = useDateFormatter();
   const title = useLoanTitle()(loan);
   const isOverdue = loan.status === 'overdue';
-  const hasDueDate = form.mode === 'due' && !form.isOutcomeUnknown;
+  const hasDueDate = form.mode === 'due' && !form.isUnconfirmed;
 
   return (
     <Stack gap={16} style={{ paddingVertical: 4 }}>

@@ -47,7 +47,7 @@ export function PayContent({
   return (
     <Screen {...screenProps} footer={<PayFooter form={form} />}>
       <PayAmount loan={loan} form={form} />
-      {!form.isOutcomeUnknown && <PayoffNote loan={loan} form={form} />}
+      {!form.isUnconfirmed && <PayoffNote loan={loan} form={form} />}
       <PendingPayments loanId={loan.id} />
       <MethodPicker
         methods={methods}
@@ -55,7 +55,7 @@ export function PayContent({
         value={form.method}
         onChange={form.setMethodId}
       />
-      {form.amount && isOnline && !form.isOutcomeUnknown && (
+      {form.amount && isOnline && !form.isUnconfirmed && (
         <PaymentPreview
           loanId={loan.id}
           businessDate={loan.businessDate}

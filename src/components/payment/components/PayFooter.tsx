@@ -14,9 +14,9 @@ export function PayFooter({ form }: { form: PayForm }) {
     <>
       {form.submitError && (
         <Notice
-          tone={form.isOutcomeUnknown ? 'warning' : 'danger'}
+          tone={form.isUnconfirmed ? 'warning' : 'danger'}
           message={
-            form.isOutcomeUnknown
+            form.isUnconfirmed
               ? t('payment.pay.outcomeUnknown')
               : getErrorMessage(form.submitError)
           }

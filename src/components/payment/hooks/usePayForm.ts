@@ -1,7 +1,7 @@
 import Decimal from 'decimal.js';
 import { useState } from 'react';
 import { useMoneyMutation } from '../../../hooks';
-import { hasErrorCode } from '../../../services/api';
+import { isOutcomeUnknown } from '../../../services/api';
 import type { Schemas } from '../../../types';
 import { useAmountInput } from './useAmountInput';
 import { useMethodText } from './useMethodText';
@@ -39,15 +39,8 @@ export function usePayForm(data: PayData, initialMode: AmountMode) {
 
   // A request with no definite response may have been applied, which changes the amount
   // due and the balance. The form keeps that request, so that a retry replays it.
-  const isOutcomeUnknown = hasErrorCode(
-    mutation.error,
-    'timeout',
-    'offline',
-    'unexpected',
-    'internal_error',
-    'service_unavailable'
-  );
-  const isSent = mutation.isPending || mutation.isSuccess || isOutcomeUnknown;
+  const isUnconfirmed = isOutcomeUnknown(mutation.error);
+  const isSent = mutation.isPending || mutation.isSuccess || isUnconfirmed;
   const sentRequest = isSent ? mutation.variables?.body : undefined;
 
   const presetAmount = mode === 'payoff' ? loan.payoffAmount : loan.amountDue;
@@ -82,7 +75,7 @@ export function usePayForm(data: PayData, initialMode: AmountMode) {
     amount,
     method,
     isSent,
-    isOutcomeUnknown,
+    isUnconfirmed,
     isSubmitting: mutation.isPending,
     submitError: mutation.error,
     inputError: mode === 'other' ? input.error : null,

@@ -27,9 +27,10 @@ export function useReceiptRows() {
   const { formatDate, formatDateTime } = useDateFormatter();
   const { getMethodName } = useMethodText();
 
-  function buildAllocationRows(
-    allocations: Schemas['Allocation'][]
-  ): DetailRowData[] {
+  function buildAllocationRows({
+    allocations,
+    isLoanClosed,
+  }: Schemas['PaymentBreakdown']): DetailRowData[] {
     const paidAllocations = allocations.filter(
       ({ isFullyPaid }) => isFullyPaid
     );
@@ -52,9 +53,14 @@ export function useReceiptRows() {
       return allocations.map(buildRow);
     }
     const summaryRow = {
-      label: t('payment.breakdown.installments', {
-        installmentCount: paidAllocations.length,
-      }),
+      label: t(
+        isLoanClosed
+          ? 'payment.breakdown.remainingInstallments'
+          : 'payment.breakdown.installments',
+        {
+          installmentCount: paidAllocations.length,
+        }
+      ),
       value: formatPeso(
         Decimal.sum(...paidAllocations.map(({ amount }) => amount))
       ),
@@ -68,8 +74,8 @@ export function useReceiptRows() {
   function buildBreakdownRows(
     breakdown: Schemas['PaymentBreakdown']
   ): DetailRowData[] {
-    const { allocations, excess, savings, cashback, totalUnpaid } = breakdown;
-    const rows = buildAllocationRows(allocations);
+    const { excess, savings, cashback, totalUnpaid } = breakdown;
+    const rows = buildAllocationRows(breakdown);
     if (isPositive(excess)) {
       rows.push({
         label: t('payment.breakdown.excess'),

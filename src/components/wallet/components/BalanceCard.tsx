@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../hooks';
 import { Amount, Button, HeroCard, Row, Stack, Text } from '../../common';
@@ -25,7 +23,6 @@ export function BalanceCard({ balance }: { balance: string }) {
       <Row stacksOnLargeText>
         <Button
           flex={1}
-          icon={Plus}
           label={t('wallet.cashIn.title')}
           isDisabled={!isOnline}
           onPress={() => navigation.navigate('CashIn')}
@@ -33,7 +30,6 @@ export function BalanceCard({ balance }: { balance: string }) {
         <Button
           flex={1}
           variant="secondary"
-          icon={ArrowUpRight}
           label={t('wallet.withdraw.title')}
           isDisabled={!isOnline}
           onPress={() => navigation.navigate('Withdraw')}

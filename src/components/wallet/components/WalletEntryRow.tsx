@@ -6,6 +6,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from '../../../theme';
 import type { Schemas } from '../../../types';
 import { formatPeso, formatPesoSigned, useDateFormatter } from '../../../utils';
 import { IconTile, ListRow, Stack, Text } from '../../common';
@@ -26,6 +27,8 @@ export function WalletEntryRow({ entry }: { entry: Schemas['WalletEntry'] }) {
   const { formatInstantDate } = useDateFormatter();
   const { kind, product, paymentId, referenceId, loanId } = entry;
   const isCredit = new Decimal(entry.amount).gt(0);
+  // At large text the figures move under the title.
+  const figureAlign = useTheme().isLargeText ? 'left' : 'right';
   const date = formatInstantDate(entry.createdAt);
 
   function getPressHandler() {
@@ -51,19 +54,19 @@ export function WalletEntryRow({ entry }: { entry: Schemas['WalletEntry'] }) {
       }
       title={t(`wallet.history.kinds.${kind}`)}
       subtitle={
-        product ? `${getLoanTitle({ ...entry, product })} · ${date}` : date
+        product ? `${getLoanTitle({ ...entry, product })}\n${date}` : date
       }
       trailing={
         <Stack gap={0}>
           <Text
             variant="bodyStrong"
             color={isCredit ? 'success' : 'text'}
-            align="right"
+            align={figureAlign}
             isTabular
           >
             {formatPesoSigned(entry.amount)}
           </Text>
-          <Text variant="caption" color="textSecondary" align="right">
+          <Text variant="caption" color="textSecondary" align={figureAlign}>
             {t('wallet.history.balanceAfter', {
               amount: formatPeso(entry.balanceAfter),
             })}
