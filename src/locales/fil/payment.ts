@@ -63,7 +63,7 @@ export const payment: typeof english = {
     noMatchTitle: 'Walang nahanap',
     noMatchMessage:
       'I-check ang spelling, o gamitin ang QR Ph. Gumagana ito sa kahit anong bank o e-wallet app.',
-    lastUsed: 'Huling ginamit · {{details}}',
+    lastUsed: '{{name}} (huling ginamit)',
     range: '{{min}} hanggang {{max}}',
     from: 'Mula {{min}}',
     upTo: 'Hanggang {{max}}',
