@@ -41,7 +41,7 @@ pub(super) fn get_filipino_template(kind: NotificationKind, days_until_due: i64)
         PaymentDue if days_until_due == 0 => ("Due na ngayon ang bayad mo", DUE_BODY),
         PaymentDue if days_until_due == 1 => ("Due na bukas ang bayad mo", DUE_BODY),
         PaymentDue => ("{days} araw na lang bago ang due date", DUE_BODY),
-        PaymentOverdue => ("Overdue na ang bayad mo", "Noong {date} ang due ng {amount} para sa {loan} mo. Walang late fee. Magbayad kapag kaya na, o mag-chat sa amin."),
+        PaymentOverdue => ("Lampas na sa due date", "Noong {date} ang due ng {amount} para sa {loan} mo. Walang late fee. Magbayad kapag kaya na, o mag-chat sa amin."),
         PaymentReceived => ("Natanggap na ang bayad mo", "Natanggap namin ang {amount} para sa {loan} mo. Salamat!"),
         PaymentExpired => ("Wala pa ang bayad mo", "Wala pa ang {amount} mo pagkalipas ng 24 oras. Kung nakabayad ka na, huwag nang ulitin: bibilangin pa rin ito pagdating."),
         PaymentFailed => ("Hindi natuloy ang bayad", "Hindi natuloy ang bayad mong {amount}. Subukan ulit o pumili ng ibang paraan."),
