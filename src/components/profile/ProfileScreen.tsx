@@ -9,6 +9,7 @@ import { formatPhone } from '../../utils';
 import { Avatar, ListCard, ListRow, Row, Screen, Stack, Text } from '../common';
 import { OfflineNotice } from '../data';
 import { AppearanceSection } from './components/AppearanceSection';
+import { PrivacySection } from './components/PrivacySection';
 import { SecuritySection } from './components/SecuritySection';
 import { SignOutButton } from './components/SignOutButton';
 import { useProfileQuery } from './hooks/useProfile';
@@ -57,6 +58,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
       </ListCard>
       {isApproved && <SecuritySection />}
       <AppearanceSection />
+      <PrivacySection />
       <SignOutButton />
       <Text variant="caption" color="textSecondary" align="center">
         {t('profile.version', { version: appVersion })}

@@ -1,6 +1,7 @@
 import type { FeatureRoutes } from '../../navigation/types';
 import { AddPayoutAccountScreen } from './AddPayoutAccountScreen';
 import { ChangePinScreen } from './ChangePinScreen';
+import { DataDeletionScreen } from './DataDeletionScreen';
 import { LegalScreen } from './LegalScreen';
 import { LenderScreen } from './LenderScreen';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
@@ -17,6 +18,7 @@ export type ProfileParamList = {
   NotificationSettings: undefined;
   ChangePin: undefined;
   ResetPin: undefined;
+  DataDeletion: undefined;
   Lender: undefined;
   Legal: { document: 'terms' | 'privacy' };
 };
@@ -29,6 +31,7 @@ export const profileRoutes: FeatureRoutes<ProfileParamList> = {
   NotificationSettings: { component: NotificationSettingsScreen },
   ChangePin: { component: ChangePinScreen },
   ResetPin: { component: ResetPinScreen },
+  DataDeletion: { component: DataDeletionScreen },
   Lender: { component: LenderScreen },
   Legal: { component: LegalScreen },
 };

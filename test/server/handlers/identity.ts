@@ -18,6 +18,7 @@ export function addIdentityHandlers(server: TestServer): void {
     .on('post', '/profile/pin/check', () => undefined)
     .on('post', '/profile/pin/reset-code', () => ({ phone: TEST_PHONE, expiresInSeconds: 300 }))
     .on('post', '/profile/pin/reset', () => ({ securityHoldUntil: '2027-01-11T01:00:00Z' }))
+    .on('get', '/profile/deletion', () => ({ requestedAt: null, erasureDate: '2027-02-09', waitsFor: null, hasTransactions: false }))
     .on('get', '/payout-institutions', () => ({
       items: [
         { id: 'gcash', name: 'GCash', kind: 'ewallet' },
