@@ -17,7 +17,7 @@ function renderResult(overrides: Partial<Schemas['KycResult']>) {
 
 test('shows the approved limit', async () => {
   await renderResult({ creditLimit: '45000.00' });
-  expect(await screen.findByLabelText('₱45,000.00')).toBeVisible();
+  expect(await screen.findByText('₱45,000.00')).toBeVisible();
 });
 
 test('says why an application is under review', async () => {

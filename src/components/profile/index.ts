@@ -1,6 +1,8 @@
+export { AppearanceSection } from './components/AppearanceSection';
 export { NewPinEntry } from './components/NewPinEntry';
 export { PayoutAccountFields } from './components/PayoutAccountFields';
 export { PayoutAccountPicker } from './components/PayoutAccountPicker';
+export { SignOutButton } from './components/SignOutButton';
 export {
   useInstitutionsQuery,
   usePayoutAccountSelection,

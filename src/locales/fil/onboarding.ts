@@ -34,7 +34,7 @@ export const onboarding: typeof english = {
         employer: 'Employer',
       },
       self_employed: {
-        name: 'May sariling hanapbuhay',
+        name: 'Self-employed',
         employer: 'Negosyo o uri ng trabaho',
       },
       other: {
@@ -133,7 +133,7 @@ export const onboarding: typeof english = {
     title: 'Tingnan ang mga detalye',
     message: 'I-tap ang gusto mong baguhin.',
     income: '{{amount}} kada buwan',
-    confirm: 'Tama na, mag-set ng PIN',
+    confirm: 'Ituloy at gumawa ng PIN',
     incomplete: 'Punan muna ang kulang.',
     noLocation:
       'Hindi na-share ang lokasyon. Ang pinili mong probinsya ang gagamitin namin.',

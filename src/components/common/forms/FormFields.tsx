@@ -14,15 +14,20 @@ export function useRequiredField<Value extends string = string>(
   const { field, fieldState } = useController<Record<string, string>>({
     name,
     rules: {
-      validate: (value) =>
-        value.trim() === '' ? t('errors.field_required') : validate?.(value),
+      validate: {
+        field_required: (value) => value.trim() !== '',
+        format: (value) => validate?.(value),
+      },
     },
   });
+  const { error } = fieldState;
   const onChange: (value: Value | '') => void = field.onChange;
   return {
     value: field.value as Value | '',
     onChange,
-    error: fieldState.error?.message,
+    // An error's type is its code. Translating it here follows a language change.
+    error:
+      error && t(`errors.${error.type}`, { defaultValue: error.message ?? '' }),
   };
 }
 

@@ -44,7 +44,6 @@ export function CameraPermissionStep({
 
   return (
     <StepLayout step={step} footer={renderAction()}>
-      <StepIllustration name={step === 'selfie' ? 'selfie' : 'idCard'} />
       {status === 'unavailable' ? (
         <Notice tone="danger" message={t('onboarding.camera.unavailable')} />
       ) : (
@@ -55,6 +54,7 @@ export function CameraPermissionStep({
           message={t('onboarding.camera.notice')}
         />
       )}
+      <StepIllustration name={step === 'selfie' ? 'selfie' : 'idCard'} />
     </StepLayout>
   );
 }

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import styled from 'styled-components/native';
 import { useTheme } from '../../../theme';
 
 const WIDTH = 400;
+/** About what the header, the step's text and the buttons take of the window. */
+const SURROUNDING_HEIGHT = 410;
+const MIN_FRAME_HEIGHT = 220;
 
 /** Outlines in a view box `WIDTH` wide: an ID-1 card, and an oval for a face. */
 const GUIDES = {
@@ -29,8 +32,11 @@ interface ViewfinderProps {
 export function Viewfinder({ guide, hasGuide, children }: ViewfinderProps) {
   const { colors } = useTheme();
   const { height, outline } = GUIDES[guide];
+  const aspectRatio = WIDTH / height;
+  const freeHeight = useWindowDimensions().height - SURROUNDING_HEIGHT;
+  const maxWidth = Math.max(freeHeight, MIN_FRAME_HEIGHT) * aspectRatio;
   return (
-    <Frame style={{ aspectRatio: WIDTH / height }}>
+    <Frame style={{ aspectRatio, maxWidth }}>
       {children}
       {hasGuide && (
         <Svg
@@ -56,6 +62,7 @@ export function Viewfinder({ guide, hasGuide, children }: ViewfinderProps) {
 }
 
 const Frame = styled.View`
+  align-self: center;
   width: 100%;
   overflow: hidden;
   border-radius: ${({ theme }) => theme.radii.hero}px;

@@ -62,7 +62,6 @@ export function LocationStep({ onContinue }: StepProps) {
         </>
       }
     >
-      <StepIllustration name="location" />
       {isRefused || hasNoFix ? (
         <Notice
           tone="warning"
@@ -72,6 +71,7 @@ export function LocationStep({ onContinue }: StepProps) {
       ) : (
         <Notice icon={MapPin} message={t('onboarding.location.notice')} />
       )}
+      <StepIllustration name="location" />
     </StepLayout>
   );
 }

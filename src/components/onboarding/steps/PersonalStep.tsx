@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../types';
 import { getBusinessDate } from '../../../utils';
 import {
+  ChipRow,
   DateField,
   Field,
   FormTextField,
   Notice,
-  SegmentedControl,
   useRequiredField,
 } from '../../common';
 import { FormStep } from '../components/FormStep';
@@ -63,7 +63,8 @@ function CitizenshipField() {
   return (
     <>
       <Field label={label} error={error}>
-        <SegmentedControl
+        <ChipRow
+          layout="wrap"
           label={label}
           options={CITIZENSHIPS.map((option) => ({
             value: option,

@@ -50,8 +50,8 @@ function PhotoStep({
           </Row>
         }
       >
-        <StepIllustration name={step === 'selfie' ? 'selfie' : 'idCard'} />
         <Notice tone="success" message={t('onboarding.camera.saved')} />
+        <StepIllustration name={step === 'selfie' ? 'selfie' : 'idCard'} />
       </StepLayout>
     );
   }
