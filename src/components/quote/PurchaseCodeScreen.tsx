@@ -24,6 +24,9 @@ export function PurchaseCodeScreen({
   const purchase = usePurchaseQuery(loanId);
   const refresh = useRefresh(purchase);
   const openTab = useOpenTab();
+  // On a small phone the steps are below the code, so the title gives the first.
+  const isForCashier =
+    purchase.data?.status === 'issued' && purchase.data.isInStore;
 
   const renderFooter = (data: Purchase) => {
     if (isAwaitingHandover(data)) {
@@ -45,7 +48,9 @@ export function PurchaseCodeScreen({
   return (
     <Screen
       {...refresh}
-      title={t('quote.purchase.title')}
+      title={t(
+        isForCashier ? 'quote.purchase.cashierTitle' : 'quote.purchase.title'
+      )}
       onBack={navigation.goBack}
       footer={purchase.data && renderFooter(purchase.data)}
     >

@@ -103,6 +103,7 @@ export const quote = {
   },
   purchase: {
     title: 'Your purchase',
+    cashierTitle: 'Show the cashier',
     code: 'Purchase code',
     qrLabel: 'QR code for the cashier to scan',
     deadline: 'Valid until {{time}}. After that it cancels for free.',

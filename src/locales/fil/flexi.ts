@@ -26,7 +26,8 @@ export const flexi: typeof english = {
   newSchedule: 'Bagong schedule',
   added: 'Bago',
   was: 'Dating {{value}}',
-  nextAvailable: 'Magagamit ulit ang Flexi sa loan na ito sa {{date}}.',
+  nextAvailable:
+    'Pagkatapos nito, sa {{date}} na ulit puwedeng i-Flexi ang loan na ito.',
   confirm: 'Kumpirmahin ang bagong plano',
   unavailable: 'Hindi muna magagamit ang Flexi',
   backToLoan: 'Bumalik sa loan',

@@ -25,7 +25,7 @@ export const home: typeof english = {
     title: 'Wala ka pang loan',
     message:
       'Handa na ang limit mo. Makikita mo ang bawat piso bago ka pumayag.',
-    apply: 'Mag-apply',
+    apply: 'Mag-apply ng loan',
     choose: 'Ano ang kailangan mo?',
     shop: 'Bumili nang hulugan',
     shopHint: 'Sa partner na tindahan, may 0% din',

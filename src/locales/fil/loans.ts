@@ -87,7 +87,7 @@ export const loans: typeof english = {
     title: 'Bayaran na lahat',
     titleWithSavings: 'Bayaran lahat, tipid ng {{savings}}',
     today: '{{amount}} ngayon, walang penalty',
-    coolingOff: '{{amount}} ngayon. Hanggang {{date}} ang cooling-off.',
+    coolingOff: '{{amount}} ngayon. Hanggang {{date}} lang ang presyong ito.',
   },
   installment: {
     paidOn: 'Bayad noong {{date}}',

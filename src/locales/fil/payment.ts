@@ -6,7 +6,7 @@ export const payment: typeof english = {
   askInChat: 'Magtanong tungkol sa bayad na ito',
   pay: {
     title: 'Magbayad',
-    submit: 'Magbayad ng {{amount}}',
+    submit: 'Bayaran ang {{amount}}',
     amountLabel: 'Halagang babayaran',
     dueOn: '{{title}} · due sa {{date}}',
     overdueSince: '{{title}} · due noong {{date}}',
@@ -18,7 +18,7 @@ export const payment: typeof english = {
     cashbackHint: 'Magbayad hanggang {{date}} at may {{amount}} kang cashback',
     previewFailed: 'Hindi namin maipakita kung saan mapupunta ang bayad',
     outcomeUnknown:
-      'Hindi namin makumpirma ang bayad. Ligtas pindutin ulit ang Magbayad: hindi ito madodoble.',
+      'Hindi namin makumpirma ang bayad. Ligtas pindutin ulit ang Bayaran: hindi ito madodoble.',
     ended: {
       title: 'Wala nang babayaran',
       message: 'Wala ka nang utang sa loan na ito.',

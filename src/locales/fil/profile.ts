@@ -67,7 +67,7 @@ export const profile: typeof english = {
     done: 'Napalitan na ang PIN',
   },
   resetPin: {
-    title: 'I-reset ang PIN',
+    title: 'Nakalimutan ang PIN',
     facts: {
       proof: {
         title: 'Ihanda ang ID mo',
@@ -98,8 +98,8 @@ export const profile: typeof english = {
     },
     theme: 'Tema',
     themes: {
-      dark: 'Madilim',
-      light: 'Maliwanag',
+      dark: 'Dark',
+      light: 'Light',
       system: 'Auto',
     },
   },

@@ -10,7 +10,7 @@ export const quote: typeof english = {
   forMonths: 'sa loob ng {{months}}',
   forMonthsWithLast: 'sa loob ng {{months}} · huling hulog {{amount}}',
   perMonth: '{{rate}} kada buwan',
-  priceHeld: 'Naka-hold {{time}}',
+  priceHeld: 'Valid pa {{time}}',
   priceExpired: 'Expired na',
   renew: 'Kumuha ng bagong presyo',
   consent: 'Nabasa ko ang <disclosure>disclosure at mga tuntunin</disclosure>',
@@ -105,6 +105,7 @@ export const quote: typeof english = {
   },
   purchase: {
     title: 'Binili mo',
+    cashierTitle: 'Ipakita sa cashier',
     code: 'Purchase code',
     qrLabel: 'QR code na ii-scan ng cashier',
     deadline:

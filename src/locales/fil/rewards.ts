@@ -4,7 +4,7 @@ export const rewards: typeof english = {
   title: 'Rewards',
   tier: 'Tier',
   tierNumber: 'Tier {{tier}}',
-  howTiersWork: 'Paano ang mga tier',
+  howTiersWork: 'Paano gumagana ang tier',
   stepsLeft_one: '{{count}} pang on-time na bayad, Tier {{tier}} ka na',
   stepsLeft_other: '{{count}} pang on-time na bayad, Tier {{tier}} ka na',
   topTier: 'Nasa pinakamataas na tier ka na',

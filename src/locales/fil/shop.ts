@@ -42,7 +42,7 @@ export const shop: typeof english = {
     action: 'Kumuha ng cash',
   },
   offers: {
-    title: 'Mga offer para sa iyo',
+    title: 'Para sa iyo',
     maxTerm_one: 'Hanggang {{count}} buwan',
     maxTerm_other: 'Hanggang {{count}} buwan',
     cash: 'Cash loan',
