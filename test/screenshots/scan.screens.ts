@@ -11,6 +11,7 @@ interface Context {
   server: ServerDriver;
 }
 
+const CORS_HEADERS = { 'access-control-allow-origin': '*' };
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function scanSample({ app, server }: Context, id: string) {
@@ -104,12 +105,18 @@ defineScreens('scan', {
   },
   'receipt-pending': async (context) => {
     const { pin } = await openPinSheet(context);
-    await context.server.post('/dev/settings', { autoDisburse: false });
+    // The fake gateway posts a purchase within a second, so keep the first response.
+    const payment = context.app.page.waitForResponse('**/scan/pay');
+    await context.app.page.route('**/credit-line/purchases/*', async (route) =>
+      route.fulfill({
+        body: await (await payment).body(),
+        headers: CORS_HEADERS,
+      })
+    );
     await context.app.enterPin(pin);
     await context.app.getText('Paying the store…').waitFor();
   },
   'receipt-paid': async (context) => {
-    await context.server.post('/dev/settings', { autoDisburse: true });
     await context.app.enterPin((await openPinSheet(context)).pin);
     await context.app.getText('Paid').waitFor();
   },
@@ -149,7 +156,7 @@ defineScreens('scan', {
     await app.page.route('**/credit-line{,/**}', (route) =>
       route.fulfill({
         status: 500,
-        headers: { 'access-control-allow-origin': '*' },
+        headers: CORS_HEADERS,
       })
     );
     const borrower = await server.createApprovedBorrower();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefresh } from '../../hooks';
-import { getToneColorName } from '../../theme';
+import { getToneColorName, useTheme } from '../../theme';
 import type { Schemas } from '../../types';
 import { formatPeso, useDateFormatter } from '../../utils';
 import {
@@ -77,13 +77,14 @@ export function SalesScreen() {
 function SaleRow({ sale }: { sale: Schemas['Sale'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const time = useDateFormatter().formatTime(sale.createdAt);
   return (
     <ListRow
       title={sale.itemName ?? t('checkout.sale.unnamedItem')}
       subtitle={sale.customerName ? `${time} · ${sale.customerName}` : time}
       trailing={
-        <Stack gap={4} align="flex-end">
+        <Stack gap={4} align={isLargeText ? 'flex-start' : 'flex-end'}>
           <Text variant="bodyStrong" isTabular>
             {formatPeso(sale.price)}
           </Text>

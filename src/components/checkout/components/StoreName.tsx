@@ -1,8 +1,12 @@
 import { useMe } from '../../../hooks';
+import { useTheme } from '../../../theme';
 import { Text } from '../../common';
 
+/** Left out at large text, where the header has room only for its title. */
 export function StoreName() {
-  return (
+  const { storeName } = useMe();
+  const { isLargeText } = useTheme();
+  return isLargeText ? null : (
     <Text
       variant="label"
       color="textSecondary"
@@ -10,7 +14,7 @@ export function StoreName() {
       numberOfLines={2}
       style={{ maxWidth: 150 }}
     >
-      {useMe().storeName}
+      {storeName}
     </Text>
   );
 }
