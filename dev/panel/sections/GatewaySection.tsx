@@ -25,22 +25,24 @@ function TransactionRow({ transaction }: { transaction: Transaction }) {
   const sendEvent = (event: object) => () =>
     devApi.post('/dev/gateway/events', { paymentId: reference, ...event });
   return (
-    <div className="row">
+    <>
       <span>
         {formatPeso(amount)} {kind.replace('_', ' ')}, {status}
       </span>
-      <ActionButton
-        label="Complete"
-        action={sendEvent({ status: 'succeeded' })}
-      />
-      <ActionButton
-        label="Complete, no callback"
-        action={sendEvent({ status: 'succeeded', skipCallback: true })}
-      />
-      {status === 'pending' && (
-        <ActionButton label="Fail" action={sendEvent({ status: 'failed' })} />
-      )}
-    </div>
+      <div className="buttons">
+        <ActionButton
+          label="Complete"
+          action={sendEvent({ status: 'succeeded' })}
+        />
+        <ActionButton
+          label="Complete, no callback"
+          action={sendEvent({ status: 'succeeded', skipCallback: true })}
+        />
+        {status === 'pending' && (
+          <ActionButton label="Fail" action={sendEvent({ status: 'failed' })} />
+        )}
+      </div>
+    </>
   );
 }
 
@@ -63,11 +65,11 @@ export function GatewaySection() {
     <Section title="Gateway" error={error}>
       {settings && (
         <>
-          <div className="row">
-            <span>
-              New calls:{' '}
-              {BEHAVIOR_LABELS[settings.gatewayBehavior].toLowerCase()}.
-            </span>
+          <span>
+            New calls: {BEHAVIOR_LABELS[settings.gatewayBehavior].toLowerCase()}
+            .
+          </span>
+          <div className="buttons">
             {Object.entries(BEHAVIOR_LABELS)
               .filter(([behavior]) => behavior !== settings.gatewayBehavior)
               .map(([gatewayBehavior, label]) => (
