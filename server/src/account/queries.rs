@@ -24,7 +24,7 @@ pub(super) async fn load_account(
 ) -> sqlx::Result<AccountResponse> {
     let today = to_business_date(now);
     let row = sqlx::query!(
-        r#"SELECT full_name, kyc_status AS "kyc_status: KycStatus", deletion_requested_at, security_hold_until,
+        r#"SELECT kyc_status AS "kyc_status: KycStatus", deletion_requested_at, security_hold_until,
                credit_limit AS "credit_limit?: Money", used_credit AS "used_credit?: Money",
                wallet_balance AS "wallet_balance?: Money", cashback_total AS "cashback_total?: Money",
                grade AS "grade?: Grade", status AS "status?: AccountStatus",
@@ -84,7 +84,6 @@ pub(super) async fn load_account(
         None => Some(NOT_APPROVED.with_detail("user has no credit account")),
     };
     Ok(AccountResponse {
-        full_name: row.full_name,
         kyc_status: row.kyc_status,
         business_date: today,
         credit_limit: summary.credit_limit,

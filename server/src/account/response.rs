@@ -13,7 +13,6 @@ use crate::{
 #[serde(rename_all = "camelCase")]
 #[schema(as = Account)]
 pub struct AccountResponse {
-    pub full_name: Option<String>,
     pub kyc_status: Option<KycStatus>,
     pub business_date: NaiveDate,
     pub credit_limit: Money,

@@ -40,8 +40,9 @@ pub(super) async fn list_loan_ids(
     before_id: Option<Uuid>,
     row_limit: i64,
 ) -> sqlx::Result<Vec<Uuid>> {
+    // Without the subquery, the planner folds `= false` into `<>`, which misses the index.
     sqlx::query_scalar!(
-        "SELECT id FROM loans WHERE user_id = $1 AND (state = 'active') = $2 AND id < $3
+        "SELECT id FROM loans WHERE user_id = $1 AND (state = 'active') = (SELECT $2::bool) AND id < $3
          ORDER BY id DESC LIMIT $4",
         user_id,
         is_active,

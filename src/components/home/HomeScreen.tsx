@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
-import { useRefresh } from '../../hooks';
+import { useMe, useRefresh } from '../../hooks';
 import type { TabScreenProps } from '../../navigation';
 import { invalidateTopic } from '../../services/api';
 import {
@@ -19,7 +19,6 @@ import { useLoansQuery } from '../loans';
 import { useWalletQuery } from '../wallet';
 import { HomeContent } from './components/HomeContent';
 import { useAccountQuery } from './hooks/useAccountQuery';
-import { getFirstName } from './utils/getFirstName';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { t } = useTranslation();
@@ -31,13 +30,14 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const refresh = useRefresh({
     refetch: () => invalidateTopic(queryClient, 'account'),
   });
-  const { fullName, unreadCount = 0 } = account.data ?? {};
+  const { displayName, initials } = useMe();
+  const unreadCount = account.data?.unreadCount ?? 0;
 
   return (
     <Screen
       title={
-        fullName
-          ? t('home.greeting', { name: getFirstName(fullName) })
+        displayName
+          ? t('home.greeting', { name: displayName })
           : t('app.tabs.home')
       }
       headerRight={
@@ -53,11 +53,11 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
             onPress={() => navigation.navigate('Inbox')}
           />
           <Touchable
-            accessibilityLabel={t('home.profile')}
+            accessibilityLabel={t('home.profile', { initials })}
             onPress={() => navigation.navigate('Profile')}
             style={{ padding: 4 }}
           >
-            <Avatar name={fullName} />
+            <Avatar initials={initials} />
           </Touchable>
         </Row>
       }

@@ -1,6 +1,6 @@
 export const home = {
   greeting: 'Hi, {{name}}',
-  profile: 'Profile',
+  profile: 'Profile, {{initials}}',
   inboxUnread: 'Inbox, {{unreadCount}} unread',
   wallet: 'Wallet',
   onTimeCount: '{{streak}} on time',

@@ -9,8 +9,7 @@ export const inbox = {
   },
   permission: {
     title: 'Never miss a due date',
-    purpose:
-      'Allow notifications for reminders and updates on your account. We send no ads.',
+    purpose: 'Allow notifications for reminders and account updates. No ads.',
     blocked: "Notifications for Gaan are off in your phone's settings.",
     allow: 'Turn on',
     openSettings: 'Open Settings',

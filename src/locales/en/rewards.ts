@@ -8,7 +8,7 @@ export const rewards = {
   topTier: "You're at the top tier",
   rateDrop: 'Your cash rate drops from {{rate}} to {{nextRate}}',
   lowestRate: 'You get our lowest cash rate, {{rate}} a month',
-  streak: 'On-time streak',
+  streak: 'Streak',
   cashback: 'Cashback',
   rates: 'Monthly cash rate by tier',
   you: 'You',

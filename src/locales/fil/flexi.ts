@@ -3,7 +3,7 @@ import type { flexi as english } from '../en/flexi';
 export const flexi: typeof english = {
   title: 'Flexi',
   kinds: {
-    move_date: 'Ilipat ang due date',
+    move_date: 'Iusog ang due',
     change_amount: 'Babaan ang hulog',
   },
   slider: {

@@ -2,7 +2,7 @@ import type { home as english } from '../en/home';
 
 export const home: typeof english = {
   greeting: 'Hi, {{name}}',
-  profile: 'Profile',
+  profile: 'Profile, {{initials}}',
   inboxUnread: 'Inbox, {{unreadCount}} hindi pa nababasa',
   wallet: 'Wallet',
   onTimeCount: '{{streak}} on time',
@@ -18,7 +18,7 @@ export const home: typeof english = {
   },
   nextPayment: {
     title: 'Susunod na bayad · {{date}}',
-    installment: '{{title}} · {{seq}} sa {{termMonths}}',
+    installment: '{{title}} · {{seq}}/{{termMonths}}',
     pay: 'Magbayad',
   },
   noLoans: {

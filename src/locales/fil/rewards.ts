@@ -10,7 +10,7 @@ export const rewards: typeof english = {
   topTier: 'Nasa pinakamataas na tier ka na',
   rateDrop: 'Mula {{rate}}, magiging {{nextRate}} na lang ang cash rate mo',
   lowestRate: 'Sa iyo ang pinakamababang cash rate, {{rate}} kada buwan',
-  streak: 'On-time streak',
+  streak: 'Streak',
   cashback: 'Cashback',
   rates: 'Buwanang cash rate bawat tier',
   you: 'Ikaw',

@@ -6,12 +6,18 @@ import { Text } from '../text/Text';
 
 interface AvatarProps {
   name?: string | null;
+  /** Replaces the initials of `name`. */
+  initials?: string | null;
   size?: number;
 }
 
 /** Decorative initials. Wrap it in a labelled Touchable to make it a control. */
-export function Avatar({ name, size = 36 }: AvatarProps) {
-  const initials = getInitials(name ?? '');
+export function Avatar({
+  name,
+  initials: givenInitials,
+  size = 36,
+}: AvatarProps) {
+  const initials = givenInitials ?? getInitials(name ?? '');
   return (
     <Disc aria-hidden $size={size}>
       {initials === '' ? (

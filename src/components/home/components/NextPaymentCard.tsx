@@ -27,9 +27,14 @@ export function NextPaymentCard({
     <Card gap={8}>
       <Row justify="space-between" gap={6} isWrapping>
         <Text variant="bodySmall" color="textSecondary">
-          {t('home.nextPayment.title', {
-            date: formatShortDate(payment.dueDate),
-          })}
+          {t(
+            payment.dueDate < businessDate
+              ? 'loans.list.wasDue'
+              : 'home.nextPayment.title',
+            {
+              date: formatShortDate(payment.dueDate),
+            }
+          )}
         </Text>
         <Badge {...dueLabel} />
       </Row>

@@ -25,7 +25,13 @@ export function LoanShortcuts({ loan }: LoanShortcutsProps) {
         <ListRow
           icon={ScanLine}
           title={t('loans.detail.seePurchases')}
-          onPress={() => navigation.navigate('CreditLine')}
+          onPress={() =>
+            navigation.navigate(
+              'CreditBill',
+              { loanId: loan.id },
+              { pop: true }
+            )
+          }
         />
       </ListCard>
     );

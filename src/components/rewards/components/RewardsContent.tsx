@@ -2,6 +2,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Schemas } from '../../../types';
 import {
   formatPeso,
@@ -29,6 +30,9 @@ interface RewardsContentProps {
   rewards: Schemas['Rewards'];
 }
 
+/** Below it, a tile has no room for both its icon and its explanation mark. */
+const MIN_TILE_ICON_WIDTH = 360;
+
 function getTierStatus(tier: number, currentTier: number): StepStatus {
   if (tier === currentTier) {
     return 'current';
@@ -40,6 +44,7 @@ export function RewardsContent({ rewards }: RewardsContentProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const isNewTier = useIsNewTier(rewards.tier);
+  const hasTileIcons = useWindowDimensions().width >= MIN_TILE_ICON_WIDTH;
   const { nextTier, upcomingSteps } = rewards;
 
   return (
@@ -55,14 +60,14 @@ export function RewardsContent({ rewards }: RewardsContentProps) {
       <TierCard rewards={rewards} />
       <TileRow>
         <StatTile
-          icon={Flame}
+          icon={hasTileIcons ? Flame : undefined}
           tone="warning"
           term="streak"
           label={t('rewards.streak')}
           value={String(rewards.onTimeStreak)}
         />
         <StatTile
-          icon={Sparkles}
+          icon={hasTileIcons ? Sparkles : undefined}
           tone="success"
           term="cashback"
           label={t('rewards.cashback')}
