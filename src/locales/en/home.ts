@@ -38,6 +38,6 @@ export const home = {
     rooted:
       'This phone is rooted or jailbroken. You can still view and pay your loans.',
     openChat: 'Open chat',
-    openProfile: 'Review in Profile',
+    openDeletion: 'Review my request',
   },
 };

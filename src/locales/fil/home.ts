@@ -41,6 +41,6 @@ export const home: typeof english = {
     rooted:
       'Rooted o jailbroken ang phone na ito. Puwede mo pa ring tingnan at bayaran ang mga loan mo.',
     openChat: 'Buksan ang chat',
-    openProfile: 'Tingnan sa Profile',
+    openDeletion: 'Tingnan ang request ko',
   },
 };

@@ -29,8 +29,8 @@ export function BorrowingBlockNotice({ block }: BorrowingBlockNoticeProps) {
       onAction: () => openTab('Chat'),
     },
     deletion_requested: {
-      actionLabel: t('home.blocked.openProfile'),
-      onAction: () => navigation.navigate('Profile'),
+      actionLabel: t('home.blocked.openDeletion'),
+      onAction: () => navigation.navigate('DataDeletion'),
     },
   };
   return (
