@@ -38,6 +38,14 @@ function showScreen(
   };
 }
 
+/** Leaves the requests that match `url` unanswered. */
+function showLoading(path: string[], url: RegExp) {
+  return async (context: Context) => {
+    await context.app.page.route(url, () => undefined);
+    await showScreen(path)(context);
+  };
+}
+
 function waitForText(text: string | RegExp): Interaction {
   return ({ app }) => app.getText(text).first().waitFor();
 }
@@ -63,7 +71,7 @@ defineScreens('profile', {
   'menu-offline': showScreen([], waitForText("You're offline"), 'airplane'),
   'sign-out': showScreen(['Sign out']),
   'details': showScreen(['Personal details'], waitForText('Liwayway Foods')),
-  'details-loading': showScreen(['Personal details'], undefined, 'no-response'),
+  'details-loading': showLoading(['Personal details'], /\/profile$/),
   'details-offline': showScreen(
     ['Personal details'],
     waitForText('Retry'),
@@ -113,6 +121,6 @@ defineScreens('profile', {
   ),
   'lender': showScreen(['Your lender'], waitForText('Corporate name')),
   'terms': showScreen(['Terms'], waitForText('Who you borrow from')),
-  'terms-loading': showScreen(['Terms'], undefined, 'no-response'),
+  'terms-loading': showLoading(['Terms'], /\/legal\//),
   'privacy': showScreen(['Privacy Notice'], waitForText('What we collect')),
 });

@@ -23,7 +23,8 @@ import {
 import { describePayoutAccount } from './utils/describePayoutAccount';
 
 function formatAccount(account: Schemas['PayoutAccount']): string {
-  return `${account.institutionName} ${account.accountNumberMasked}`;
+  const unbrokenNumber = account.accountNumberMasked.replace(' ', '\u00a0');
+  return `${account.institutionName} ${unbrokenNumber}`;
 }
 
 export function PayoutAccountsScreen({
