@@ -88,6 +88,12 @@ defineScreens('quote', {
     await showCashQuote(context);
     await context.app.getText('disclosure and terms').click();
   },
+  'disclosure-term': async (context) => {
+    await showCashQuote(context);
+    await context.app.getText('disclosure and terms').click();
+    await context.app.getText('Finance charge').click();
+    await context.app.getButton('Got it').waitFor();
+  },
   'pin': async (context) => {
     await showCashQuote(context);
     await openAcceptanceSheet(context.app);
@@ -96,6 +102,16 @@ defineScreens('quote', {
     const loanId = await createCashLoan(context.server, await signIn(context));
     await context.app.openLink(`gaan://loans/${loanId}/disclosure`);
     await context.app.getButton('Save or share').waitFor();
+  },
+  'disclosure-schedule': async (context) => {
+    const loanId = await createZeroInterestLoan(
+      context.server,
+      await signIn(context)
+    );
+    await context.app.openLink(`gaan://loans/${loanId}/disclosure`);
+    await context.app
+      .getText('Certificate of Authority')
+      .evaluate((row) => row.scrollIntoView());
   },
   'purchase-code': (context) => showPurchaseCode(context),
   'purchase-code-online': (context) =>
@@ -109,6 +125,23 @@ defineScreens('quote', {
     await context.app.getButton('Cancel this purchase').click();
     await context.app.getButton('Yes, cancel it').click();
     await context.app.getText('Purchase cancelled').waitFor();
+  },
+  'purchase-returned': async (context) => {
+    const { app, server } = context;
+    await showPurchaseCode(context);
+    const code = await app.getText(/^\w{4}-\w{4}$/).textContent();
+    const { token } = await server.post<{ token: string }>('/dev/staff', {
+      role: 'cashier',
+    });
+    const { sale } = await server.postMoney<{ sale: { id: string } }>(
+      '/checkout/redemptions',
+      { code },
+      token
+    );
+    for (const action of ['handover', 'return']) {
+      await server.postMoney(`/checkout/sales/${sale.id}/${action}`, {}, token);
+    }
+    await app.getText('Item returned').waitFor();
   },
   'purchase-handed-over': async (context) => {
     const loanId = await createZeroInterestLoan(

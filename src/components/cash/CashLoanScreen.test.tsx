@@ -44,7 +44,14 @@ test('opens the figures of an amount over the limit', async () => {
   expect(screen.getByText(/Exceeds available limit/)).toBeOnTheScreen();
   await userEvent.press(screen.getByText('See my plan'));
   expect(navigations).toMatchObject([
-    { name: 'Quote', params: { product: 'cash', principal: '3000.00' } },
+    {
+      name: 'Quote',
+      params: {
+        product: 'cash',
+        principal: '3000.00',
+        payoutAccountId: 'payout-1',
+      },
+    },
   ]);
 });
 

@@ -36,7 +36,9 @@ export function ShopScreen({ navigation }: TabScreenProps<'Shop'>) {
   const offers = useOffersQuery();
   const refresh = useRefresh(stores, offers);
   const isFiltered = search !== '' || category !== 'all';
-  const featuredDeal = isFiltered ? undefined : offers.data?.deals[0];
+  const hasFailed = stores.isError && stores.data === undefined;
+  const featuredDeal =
+    isFiltered || hasFailed ? undefined : offers.data?.deals[0];
 
   const handleClearFilters = () => {
     setSearchText('');
@@ -98,6 +100,7 @@ export function ShopScreen({ navigation }: TabScreenProps<'Shop'>) {
         header={
           <>
             <ChipRow
+              layout="scroll"
               label={t('shop.category')}
               options={CATEGORY_FILTERS.map((value) => ({
                 value,

@@ -114,7 +114,7 @@ export const quote = {
     redeemed: 'The store has your code',
     handover: { inStore: 'Get your item', online: 'The store ships your item' },
     nothingDue: 'Nothing to pay at the store',
-    dueAtStore: 'Pay the store {{amount}} for the down payment and fee',
+    dueAtStore: 'Pay the store {{amount}} first',
     openCheckout: "Open the store's checkout",
     checkoutFailed:
       "We couldn't open the store's site. Copy the code and open it yourself.",

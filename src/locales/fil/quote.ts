@@ -1,14 +1,14 @@
 import type { quote as english } from '../en/quote';
 
 export const quote: typeof english = {
-  cashTitle: 'Cash loan mo',
+  cashTitle: 'Cash loan',
   purchaseTitle: 'Hulugan mo',
   eachMonth: 'Hulog mo kada buwan',
   term: 'Tagal ng hulugan',
   months_one: '{{count}} buwan',
   months_other: '{{count}} buwan',
   forMonths: 'sa loob ng {{months}}',
-  forMonthsWithLast: 'sa loob ng {{months}} · huling hulog {{amount}}',
+  forMonthsWithLast: '{{months}} · huling hulog {{amount}}',
   perMonth: '{{rate}} kada buwan',
   priceHeld: 'Valid pa {{time}}',
   priceExpired: 'Expired na',
@@ -17,7 +17,7 @@ export const quote: typeof english = {
   consentLabel: 'Nabasa ko ang disclosure at mga tuntunin',
   consentRequired: 'Basahin ang disclosure, tapos i-check ang box.',
   acceptCash: 'Tanggapin ang {{amount}}',
-  acceptPurchase: 'Tanggapin: {{amount}} kada buwan',
+  acceptPurchase: 'Tanggapin: {{amount}}/buwan',
   pinMessage:
     '{{amount}} ang hulog mo kada buwan sa loob ng {{months}}. {{total}} lahat-lahat.',
   rootedDevice:
@@ -120,7 +120,7 @@ export const quote: typeof english = {
       online: 'Ipapadala ng tindahan ang item',
     },
     nothingDue: 'Walang babayaran sa tindahan',
-    dueAtStore: 'Magbayad ng {{amount}} sa tindahan para sa down at fee',
+    dueAtStore: 'Magbayad muna ng {{amount}} sa tindahan',
     openCheckout: 'Buksan ang checkout',
     checkoutFailed:
       'Hindi namin mabuksan ang site ng tindahan. Kopyahin ang code at ikaw na ang magbukas.',

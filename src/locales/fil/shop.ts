@@ -2,7 +2,7 @@ import type { shop as english } from '../en/shop';
 
 export const shop: typeof english = {
   title: 'Shop',
-  search: 'Maghanap ng tindahan',
+  search: 'Maghanap',
   scanStoreQr: 'I-scan ang QR',
   category: 'Kategorya',
   fromRate: 'Mula {{rate}}',

@@ -62,6 +62,8 @@ export function QuotePlan({
     },
   });
 
+  const holdError =
+    query.error ?? (acceptance.isRefusedAsExpired ? 'quote_expired' : null);
   const subject = [params.itemName, preview.storeName]
     .filter(Boolean)
     .join(' · ');
@@ -77,7 +79,8 @@ export function QuotePlan({
       onBack={onBack}
       headerRight={
         deadlineMs !== null &&
-        blockReason === null && <PriceHoldBadge deadlineMs={deadlineMs} />
+        blockReason === null &&
+        !holdError && <PriceHoldBadge deadlineMs={deadlineMs} />
       }
       footer={
         <AcceptFooter
@@ -87,10 +90,7 @@ export function QuotePlan({
             acceptance.isOutcomeUnknown ? deviceBlockReason : blockReason
           }
           deadlineMs={deadlineMs}
-          holdError={
-            query.error ??
-            (acceptance.isRefusedAsExpired ? 'quote_expired' : null)
-          }
+          holdError={holdError}
           acceptanceError={acceptance.errorMessage}
           isRenewing={renewal.isRefreshing}
           onRenew={renewal.onRefresh}

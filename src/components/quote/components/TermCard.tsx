@@ -14,8 +14,6 @@ export function TermCard({ terms, pricing, onChange }: TermCardProps) {
   const { t } = useTranslation();
   const formatMonths = (count?: number) => t('quote.months', { count });
   const months = formatMonths(pricing.termMonths);
-  const hasEqualInstallments =
-    pricing.lastInstallment === pricing.monthlyInstallment;
   return (
     <Card gap={0}>
       <Text variant="bodySmall" color="textSecondary" align="center">
@@ -23,7 +21,7 @@ export function TermCard({ terms, pricing, onChange }: TermCardProps) {
       </Text>
       <Amount value={pricing.monthlyInstallment} />
       <Text variant="bodySmall" color="textSecondary" align="center">
-        {hasEqualInstallments
+        {pricing.termMonths === 1
           ? t('quote.forMonths', { months })
           : t('quote.forMonthsWithLast', {
               months,
