@@ -1,27 +1,13 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMe, usePreferences, useSignOut } from '../../hooks';
-import {
-  Avatar,
-  ConfirmSheet,
-  ListCard,
-  ListRow,
-  Screen,
-  SectionHeader,
-  SegmentedControl,
-} from '../common';
-
-/** Each language is named in that language. */
-const LANGUAGES = [
-  { value: 'en', label: 'English' },
-  { value: 'fil', label: 'Filipino' },
-] as const;
+import { useMe, useSignOut } from '../../hooks';
+import { Avatar, ConfirmSheet, ListCard, ListRow, Screen } from '../common';
+import { AppearanceSection } from '../profile';
 
 export function CashierAccountScreen() {
   const { t } = useTranslation();
   const { displayName, storeName } = useMe();
-  const { language, setLanguage } = usePreferences();
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -34,13 +20,7 @@ export function CashierAccountScreen() {
           subtitle={storeName ?? undefined}
         />
       </ListCard>
-      <SectionHeader title={t('checkout.account.language')} />
-      <SegmentedControl
-        label={t('checkout.account.language')}
-        options={LANGUAGES}
-        value={language}
-        onChange={setLanguage}
-      />
+      <AppearanceSection />
       <ListCard>
         <ListRow
           icon={LogOut}

@@ -131,7 +131,6 @@ export const checkout = {
   },
   account: {
     cashier: 'Cashier',
-    language: 'Language',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     signOutMessage: "Your store's sales stay saved.",

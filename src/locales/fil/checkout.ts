@@ -134,7 +134,6 @@ export const checkout: typeof english = {
   },
   account: {
     cashier: 'Cashier',
-    language: 'Wika',
     signOut: 'Mag-sign out',
     signOutTitle: 'Magsa-sign out?',
     signOutMessage: 'Naka-save pa rin ang mga benta ng tindahan.',
