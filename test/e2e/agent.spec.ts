@@ -102,3 +102,12 @@ test('a freeze from search appears in the audit log', async ({
 
   await expect(app.getText('Froze borrowing · Lost phone')).toBeVisible();
 });
+
+test('an agent signs out from the account menu', async ({ app, server }) => {
+  await app.openSignedIn(await createAgent(server));
+  await app.getButton('My account').click();
+
+  await app.getButton('Sign out').click();
+
+  await expect(app.getField('Mobile number')).toBeVisible();
+});

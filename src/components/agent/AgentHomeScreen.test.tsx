@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderScreen } from '../../../test/render';
 import { createTestServer } from '../../../test/server';
 import {
@@ -7,7 +7,6 @@ import {
   createPage,
   createThreadSummary,
 } from '../../../test/server/fixtures/support';
-import { readSession } from '../../services/session/sessionStorage';
 import type { Schemas } from '../../types';
 import { AgentHomeScreen } from './AgentHomeScreen';
 
@@ -89,17 +88,4 @@ test('searches as the agent types', async () => {
   );
 
   expect(await screen.findByText('0928 123 4567')).toBeOnTheScreen();
-});
-
-test('signs out from the account menu', async () => {
-  const { services } = await renderHome();
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'My account' })
-  );
-
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Sign out' })
-  );
-
-  await waitFor(async () => expect(await readSession(services)).toBeNull());
 });
