@@ -19,6 +19,7 @@ use crate::{
     kyc::{list_duplicate_user_ids, reject_application},
     live::{Audience, Topic},
     notification::{Notification, NotificationKind, create_notification},
+    privacy::record_deletion_request,
 };
 
 const REJECTION_NOTE: &str = "This number was moved to the existing account.";
@@ -84,11 +85,11 @@ async fn close_application(
     reject_application(connection, applicant_id, REJECTION_NOTE, now).await?;
     dequeue_thread(connection, applicant_id).await?;
     revoke_sessions(&mut *connection, applicant_id, None).await?;
+    record_deletion_request(connection, applicant_id, now).await?;
     sqlx::query_scalar!(
-        "UPDATE users SET phone = NULL, deletion_requested_at = $2
+        "UPDATE users SET phone = NULL
          FROM users AS previous WHERE users.id = $1 AND previous.id = $1 RETURNING previous.phone",
         applicant_id,
-        now,
     )
     .fetch_one(connection)
     .await?

@@ -21,8 +21,7 @@ pub use request::SendMessageRequest;
 pub use send::send_message;
 pub use status::{ChatStatus, ThreadPosition, load_status, mark_messages_read, publish_typing};
 pub use thread::{
-    close_thread, dequeue_thread, erase_thread, publish_queue_change, release_claim,
-    take_over_thread,
+    close_thread, dequeue_thread, publish_queue_change, release_claim, take_over_thread,
 };
 use utoipa_axum::{router::UtoipaMethodRouterExt, routes};
 

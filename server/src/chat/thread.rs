@@ -127,17 +127,6 @@ pub async fn dequeue_thread(connection: &mut PgConnection, borrower_id: Uuid) ->
     Ok(())
 }
 
-/// Deletes the thread and its messages. The caller deletes the photos.
-pub async fn erase_thread(connection: &mut PgConnection, borrower_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!(
-        "DELETE FROM chat_threads WHERE borrower_id = $1",
-        borrower_id
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
 pub fn publish_queue_change(state: &AppState, borrower_id: Uuid) {
     let id = Some(borrower_id);
     state.live.publish_event(Audience::Agents, Topic::Queue, id);

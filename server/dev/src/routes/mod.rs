@@ -1,5 +1,6 @@
 //! The `/dev` routes, which need no token.
 
+mod applicants;
 mod clock;
 mod gateway;
 mod messages;
@@ -7,7 +8,6 @@ mod notifications;
 mod people;
 mod purchases;
 mod qr;
-mod reviews;
 mod settings;
 
 use axum::{
@@ -27,13 +27,13 @@ struct Items<T> {
 /// The production routes and the `/dev` routes, open to every browser origin.
 pub fn build_dev_router(state: &DevState) -> Router {
     Router::new()
+        .route("/dev/applicants", post(applicants::submit_application))
         .route("/dev/borrowers", post(people::create_borrower))
         .route("/dev/clock", get(clock::get_clock).post(clock::set_clock))
         .route("/dev/emails", get(messages::list_emails))
         .route("/dev/gateway/events", post(gateway::send_event))
         .route("/dev/gateway/transactions", get(gateway::list_transactions))
         .route("/dev/logins", get(people::list_logins))
-        .route("/dev/reviews", post(reviews::create_review))
         .route(
             "/dev/settings",
             get(settings::get_settings).post(settings::update_settings),

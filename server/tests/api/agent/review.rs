@@ -205,3 +205,13 @@ async fn refuses_move_to_account_with_other_id() {
     let user = review.applicant.get("/me").await.expect_success();
     assert_eq!(user["kycStatus"], "review");
 }
+
+#[tokio::test]
+async fn move_erases_duplicate_application_after_30_days() {
+    let review = ReviewFixture::start(true).await;
+    review.move_account().await;
+    review.chat.app.advance_time(TimeDelta::days(31)).await;
+    review.chat.app.run_jobs().await;
+    let response = review.chat.agent.get(&review.path).await;
+    response.assert_error(404, "not_found");
+}
