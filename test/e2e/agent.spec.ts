@@ -1,5 +1,6 @@
 import {
   createAgent,
+  createDuplicateApplicant,
   createNamedBorrower,
   createReviewApplicant,
   DESKTOP_VIEWPORT,
@@ -42,15 +43,16 @@ test('an agent moves an account to a new number after a lost SIM', async ({
   app,
   server,
 }) => {
-  const borrower = await createNamedBorrower(server, 'Edgar Salonga');
-  const applicant = await createReviewApplicant(
+  const { existing, applicant } = await createDuplicateApplicant(
     server,
-    'Edgar Salonga',
-    borrower.idNumber
+    'Edgar Salonga'
   );
   await app.openSignedIn(await createAgent(server));
 
   await openReview(app, /Edgar Salonga/);
+  await expect(
+    app.page.getByRole('img', { name: "Other account's selfie" })
+  ).toBeVisible();
   await app.getButton('Move account').click();
   await app.page.getByRole('checkbox').click();
   await app.getButton('Move to new number').click();
@@ -59,7 +61,7 @@ test('an agent moves an account to a new number after a lost SIM', async ({
     app.getText('The existing account now uses this number.')
   ).toBeVisible();
   const token = await server.signIn(applicant.phone);
-  expect(await server.get('/me', token)).toMatchObject({ id: borrower.userId });
+  expect(await server.get('/me', token)).toMatchObject({ id: existing.userId });
 });
 
 test('a second agent must take over before replying', async ({

@@ -1,5 +1,6 @@
 import {
   createAgent,
+  createDuplicateApplicant,
   createNamedBorrower,
   createReviewApplicant,
   sendQuestion,
@@ -65,10 +66,10 @@ async function openSummary(context: Context) {
 
 async function openReview(context: Context, isDuplicate = false) {
   const { app, server } = context;
-  const existing = isDuplicate
-    ? await createNamedBorrower(server, 'Edgar Salonga')
-    : null;
-  await createReviewApplicant(server, 'Edgar Salonga', existing?.idNumber);
+  const createApplicant = isDuplicate
+    ? createDuplicateApplicant
+    : createReviewApplicant;
+  await createApplicant(server, LONG_NAME);
   await openConsole(context);
   await app.page.getByText(/^Reviews/).click();
   await app
@@ -99,7 +100,7 @@ defineScreens('agent', {
   'queue': async (context) => {
     await fillQueue(context.server);
     await openConsole(context);
-    await context.app.getText(/^Late/).first().waitFor();
+    await context.app.getText(/^Reply soon/).first().waitFor();
   },
   'queue-empty': async (context) => {
     await stubRequests(context.app, QUEUE_URL, { items: [], nextCursor: null });

@@ -1,8 +1,8 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks';
 import type { TabScreenProps } from '../../navigation';
 import { Notice, Screen } from '../common';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ChatThread } from './components/ChatThread';
 import { ReplyTimeBadge } from './components/ReplyTimeBadge';
 

@@ -12,6 +12,8 @@ interface PrivateImageProps {
   path: string;
   accessibilityLabel: string;
   contentFit?: ImageContentFit;
+  /** Makes the photo a button. A wrapper would nest the retry button inside it. */
+  action?: { label: string; onPress: () => void };
   /** Must give the image a size. */
   style: StyleProp<ViewStyle>;
 }
@@ -20,6 +22,7 @@ export function PrivateImage({
   path,
   accessibilityLabel,
   contentFit = 'cover',
+  action,
   style,
 }: PrivateImageProps) {
   const { t } = useTranslation();
@@ -31,6 +34,19 @@ export function PrivateImage({
     setFailedPath(null);
     void source.refetch();
   };
+
+  const image = source.data && (
+    <Image
+      source={source.data}
+      accessibilityLabel={accessibilityLabel}
+      contentFit={contentFit}
+      // A disk cache would keep ID photos after sign-out.
+      cachePolicy="memory"
+      recyclingKey={path}
+      onError={() => setFailedPath(path)}
+      style={styles.image}
+    />
+  );
 
   return (
     <View
@@ -47,19 +63,16 @@ export function PrivateImage({
         >
           <Icon icon={ImageOff} color="textSecondary" />
         </Touchable>
+      ) : action ? (
+        <Touchable
+          accessibilityLabel={action.label}
+          onPress={action.onPress}
+          style={styles.image}
+        >
+          {image}
+        </Touchable>
       ) : (
-        source.data && (
-          <Image
-            source={source.data}
-            accessibilityLabel={accessibilityLabel}
-            contentFit={contentFit}
-            // A disk cache would keep ID photos after sign-out.
-            cachePolicy="memory"
-            recyclingKey={path}
-            onError={() => setFailedPath(path)}
-            style={styles.image}
-          />
-        )
+        image
       )}
     </View>
   );

@@ -150,16 +150,6 @@ export const agent = {
       suggestedLimit: 'Suggested limit',
       submitted: 'Applied',
     },
-    idTypes: {
-      philsys: 'PhilSys',
-      passport: 'Passport',
-      drivers_license: "Driver's license",
-      umid: 'UMID',
-      sss: 'SSS',
-      prc: 'PRC',
-      postal: 'Postal ID',
-      voters: "Voter's ID",
-    },
     reasons: {
       not_filipino: 'Not a Filipino citizen',
       under_age: 'Under 18',
@@ -224,13 +214,6 @@ export const agent = {
   account: {
     title: 'My account',
     signedInAs: 'Signed in as {{name}}',
-    language: 'Language',
-    theme: 'Theme',
-    themes: {
-      dark: 'Dark',
-      light: 'Light',
-      system: 'Auto',
-    },
     signOut: 'Sign out',
   },
 };

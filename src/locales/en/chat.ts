@@ -39,9 +39,6 @@ export const chat = {
   },
   attachment: {
     loan: 'Your loan',
-    installment: 'Installment loan',
-    cash: 'Cash loan',
-    credit: 'Credit bill',
     payment: 'Payment',
     hint: 'Attached for the agent',
     remove: 'Remove attachment',

@@ -3,8 +3,8 @@ import type { agent as english } from '../en/agent';
 export const agent: typeof english = {
   title: 'Support',
   sections: {
-    label: 'Pila',
-    waiting: 'Sasagutin',
+    label: 'Mga listahan',
+    waiting: 'Pila',
     answered: 'Nasagot',
     reviews: 'Review',
   },
@@ -41,10 +41,10 @@ export const agent: typeof english = {
   thread: {
     answered: 'Nasagot na',
     closed: 'Sarado na',
-    attachmentPreview: 'Picture o attachment',
+    attachmentPreview: 'Litrato o attachment',
     claimedByMe: 'Ikaw',
     claimedBy: 'Si {{name}} ang sumasagot',
-    release: 'Ipasa',
+    release: 'Bitawan',
     close: 'Isara',
     takeOver: 'Ako na ang sasagot',
     takeOverHint:
@@ -132,10 +132,10 @@ export const agent: typeof english = {
     title: 'Application',
     submitted: 'Nag-apply {{time}}',
     approved: 'Approved, {{limit}} ang limit',
-    idPhoto: 'Picture ng ID',
+    idPhoto: 'Litrato ng ID',
     selfie: 'Selfie',
     enlarge: 'Palakihin: {{label}}',
-    noPhoto: 'Walang picture',
+    noPhoto: 'Walang litrato',
     duplicate: 'May ibang account na may ganitong ID',
     otherSelfie: 'Selfie sa ibang account',
     applicantSelfie: 'Selfie ng applicant',
@@ -153,16 +153,6 @@ export const agent: typeof english = {
       grade: 'Score grade',
       suggestedLimit: 'Mungkahing limit',
       submitted: 'Nag-apply',
-    },
-    idTypes: {
-      philsys: 'PhilSys',
-      passport: 'Passport',
-      drivers_license: "Driver's license",
-      umid: 'UMID',
-      sss: 'SSS',
-      prc: 'PRC',
-      postal: 'Postal ID',
-      voters: "Voter's ID",
     },
     reasons: {
       not_filipino: 'Hindi Filipino citizen',
@@ -213,7 +203,7 @@ export const agent: typeof english = {
       chat_viewed: 'Tiningnan ang chat',
       summary_viewed: 'Tiningnan ang buod',
       application_viewed: 'Tiningnan ang application',
-      photo_viewed: 'Tiningnan ang picture',
+      photo_viewed: 'Tiningnan ang litrato',
       audit_log_viewed: 'Tiningnan ang log na ito',
       chat_taken_over: 'Kinuha ang chat',
       chat_closed: 'Isinara ang chat',
@@ -228,13 +218,6 @@ export const agent: typeof english = {
   account: {
     title: 'Account ko',
     signedInAs: 'Naka-sign in bilang {{name}}',
-    language: 'Wika',
-    theme: 'Theme',
-    themes: {
-      dark: 'Dark',
-      light: 'Light',
-      system: 'Auto',
-    },
     signOut: 'Mag-sign out',
   },
 };

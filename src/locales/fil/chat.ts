@@ -42,9 +42,6 @@ export const chat: typeof english = {
   },
   attachment: {
     loan: 'Loan mo',
-    installment: 'Hulugan',
-    cash: 'Cash loan',
-    credit: 'Credit bill',
     payment: 'Bayad',
     hint: 'Naka-attach para sa agent',
     remove: 'Alisin ang attachment',

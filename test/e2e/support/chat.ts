@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import type { Schemas } from '../../../src/types/index.ts';
 import type { ServerDriver } from './ServerDriver.ts';
 
@@ -15,22 +15,31 @@ export function createAgent(server: ServerDriver, fullName?: string) {
 }
 
 export function createNamedBorrower(server: ServerDriver, fullName: string) {
-  return server.post<Person & { idNumber: string; pin: string }>(
-    '/dev/borrowers',
-    {
-      fullName,
-      walletBalance: '2000.00',
-    }
-  );
+  return server.post<Person & { pin: string }>('/dev/borrowers', {
+    fullName,
+    walletBalance: '2000.00',
+  });
 }
 
-/** An applicant in review: for a duplicate `idNumber`, or else for a low income. */
-export function createReviewApplicant(
+/** An applicant in review for a low income. */
+export function createReviewApplicant(server: ServerDriver, fullName: string) {
+  return server.post<Person>('/dev/applicants', {
+    fullName,
+    monthlyIncome: '7500.00',
+  });
+}
+
+/** An approved borrower, and an applicant in review with the same ID number. */
+export async function createDuplicateApplicant(
   server: ServerDriver,
-  fullName: string,
-  idNumber?: string
+  fullName: string
 ) {
-  return server.post<Person>('/dev/reviews', { fullName, idNumber });
+  const form = { fullName, idNumber: `10000000${randomInt(1e7, 1e8)}` };
+  const existing = await server.post<Person>('/dev/applicants', form);
+  return {
+    existing,
+    applicant: await server.post<Person>('/dev/applicants', form),
+  };
 }
 
 export function sendQuestion(

@@ -1,26 +1,13 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMe, usePreferences, useSignOut } from '../../../hooks';
-import {
-  Avatar,
-  Button,
-  Field,
-  SegmentedControl,
-  Sheet,
-  Touchable,
-} from '../../common';
-
-const LANGUAGES = [
-  { value: 'en', label: 'English' },
-  { value: 'fil', label: 'Filipino' },
-] as const;
-const THEMES = ['dark', 'light', 'system'] as const;
+import { useMe, useSignOut } from '../../../hooks';
+import { Avatar, Button, Sheet, Touchable } from '../../common';
+import { AppearanceSection } from '../../profile';
 
 export function AccountMenu() {
   const { t } = useTranslation();
   const { displayName } = useMe();
-  const { language, setLanguage, theme, setTheme } = usePreferences();
   const signOut = useSignOut();
   const [isVisible, setIsVisible] = useState(false);
   return (
@@ -46,25 +33,7 @@ export function AccountMenu() {
           />
         }
       >
-        <Field label={t('agent.account.language')}>
-          <SegmentedControl
-            label={t('agent.account.language')}
-            options={LANGUAGES}
-            value={language}
-            onChange={setLanguage}
-          />
-        </Field>
-        <Field label={t('agent.account.theme')}>
-          <SegmentedControl
-            label={t('agent.account.theme')}
-            options={THEMES.map((value) => ({
-              value,
-              label: t(`agent.account.themes.${value}`),
-            }))}
-            value={theme}
-            onChange={setTheme}
-          />
-        </Field>
+        <AppearanceSection />
       </Sheet>
     </>
   );

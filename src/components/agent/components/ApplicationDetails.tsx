@@ -18,7 +18,7 @@ export function ApplicationDetails({ subject }: ApplicationDetailsProps) {
     ['birthDate', formatDate(data.birthDate)],
     [
       'id',
-      `${t(`agent.review.idTypes.${data.idType}`)} ${data.idNumberMasked}`,
+      `${t(`onboarding.idTypes.${data.idType}.name`)} ${data.idNumberMasked}`,
     ],
     [
       'residence',

@@ -20,6 +20,19 @@ interface LoanRowsProps {
 function LoanDetails({ loan }: { loan: Loan }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
+  const describeInstallment = (
+    status: Schemas['InstallmentStatus'],
+    amountPaid: string
+  ) => {
+    const statusText = t(`agent.loans.statuses.${status}`);
+    const isPartPaid = status !== 'paid' && amountPaid !== '0.00';
+    return isPartPaid
+      ? t('agent.loans.installment', {
+          status: statusText,
+          paid: formatPeso(amountPaid),
+        })
+      : statusText;
+  };
   return (
     <>
       <ListCard hasDividers={false}>
@@ -47,10 +60,7 @@ function LoanDetails({ loan }: { loan: Loan }) {
               key={seq}
               isCompact
               title={formatDate(dueDate)}
-              subtitle={t('agent.loans.installment', {
-                status: t(`agent.loans.statuses.${status}`),
-                paid: formatPeso(amountPaid),
-              })}
+              subtitle={describeInstallment(status, amountPaid)}
               subtitleColor={status === 'overdue' ? 'danger' : undefined}
               value={formatPeso(amountDue)}
             />

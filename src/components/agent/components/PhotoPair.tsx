@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../../theme';
 import { getPhotoPath, PhotoViewer } from '../../chat';
-import { Card, Row, Stack, Text, Touchable } from '../../common';
+import { Card, Row, Stack, Text } from '../../common';
 import { PrivateImage } from '../../data';
 
 interface LabelledPhoto {
@@ -35,17 +35,16 @@ function PhotoTile({ label, borrowerId, photoId }: LabelledPhoto) {
           </Text>
         </Card>
       ) : (
-        <Touchable
-          accessibilityLabel={t('agent.review.enlarge', { label })}
-          onPress={() => setIsOpen(true)}
-        >
-          <PrivateImage
-            path={path}
-            accessibilityLabel={label}
-            contentFit="contain"
-            style={frame}
-          />
-        </Touchable>
+        <PrivateImage
+          path={path}
+          accessibilityLabel={label}
+          contentFit="contain"
+          action={{
+            label: t('agent.review.enlarge', { label }),
+            onPress: () => setIsOpen(true),
+          }}
+          style={frame}
+        />
       )}
       <Text variant="caption" color="textSecondary" align="center">
         {label}

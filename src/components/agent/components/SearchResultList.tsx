@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebouncedValue } from '../../../hooks';
 import { formatPhone } from '../../../utils';
 import { EmptyState } from '../../common';
 import { useBorrowerSearchQuery } from '../hooks/useQueueQueries';
@@ -12,20 +12,13 @@ interface SearchResultListProps extends SelectionProps {
   query: string;
 }
 
-const DEBOUNCE_MS = 250;
-
 export function SearchResultList({
   query,
   selectedId,
   onSelect,
 }: SearchResultListProps) {
   const { t } = useTranslation();
-  const [debouncedQuery, setDebouncedQuery] = useState(query);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
-  const results = useBorrowerSearchQuery(debouncedQuery);
+  const results = useBorrowerSearchQuery(useDebouncedValue(query));
 
   return (
     <CaseList

@@ -76,7 +76,11 @@ export function ThreadPane({ borrowerId, onBack }: ThreadPaneProps) {
               justify="space-between"
               style={{ marginVertical: -8, minHeight: 44 }}
             >
-              <Row gap={6} isWrapping style={{ maxWidth: '100%' }}>
+              <Row
+                gap={6}
+                isWrapping
+                style={{ maxWidth: '100%', paddingVertical: 8 }}
+              >
                 <ThreadBadges thread={thread} fetchedAt={dataUpdatedAt} />
               </Row>
               <Row gap={16} isWrapping style={{ maxWidth: '100%' }}>

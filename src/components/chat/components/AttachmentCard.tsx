@@ -6,10 +6,11 @@ import styled from 'styled-components/native';
 import type { Schemas } from '../../../types';
 import { formatPeso, useDateFormatter } from '../../../utils';
 import { Icon, IconTile, Stack, Text, Touchable } from '../../common';
+import { useLoanTitle } from '../../loans';
 
 interface AttachmentCardProps {
   kind: Schemas['AttachmentKind'];
-  /** The server adds these when the message is sent. */
+  /** Absent while they load. */
   details?: Schemas['ChatAttachment'];
   onPress?: () => void;
 }
@@ -23,16 +24,15 @@ export function AttachmentCard({
 }: AttachmentCardProps) {
   const { t } = useTranslation();
   const { formatInstantDate } = useDateFormatter();
-  const itemName = details?.kind === 'loan' ? details.itemName : null;
+  const getLoanTitle = useLoanTitle();
   const card = (
     <Container>
       <IconTile icon={ICONS[kind]} size={36} />
       <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1 }}>
         <Text variant="label">
-          {itemName ??
-            t(
-              `chat.attachment.${details?.kind === 'loan' ? details.product : kind}`
-            )}
+          {details?.kind === 'loan'
+            ? getLoanTitle(details)
+            : t(`chat.attachment.${kind}`)}
         </Text>
         <Text variant="caption" color="textSecondary">
           {details

@@ -10,9 +10,8 @@ interface BubbleProps {
 }
 
 export const PHOTO_STYLE = {
-  width: 200,
-  maxWidth: '100%',
-  height: 150,
+  minWidth: 200,
+  height: 160,
   borderRadius: 14,
 } as const;
 

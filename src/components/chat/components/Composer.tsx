@@ -14,8 +14,8 @@ import { useOutbox } from '../hooks/useOutbox';
 import { useTypingReporter } from '../hooks/useTyping';
 import type { ThreadId } from '../utils/createThreadClient';
 import type { MessageContent } from '../utils/Outbox';
-import { AttachmentCard } from './AttachmentCard';
 import { MessageInput } from './MessageInput';
+import { UnsentAttachmentCard } from './UnsentAttachmentCard';
 
 interface ComposerProps {
   threadId: ThreadId;
@@ -104,7 +104,7 @@ export function Composer({
           removeLabel={t('chat.attachment.remove')}
           onRemove={() => onClearAttachment?.()}
         >
-          <AttachmentCard kind={attachment.kind} />
+          <UnsentAttachmentCard {...attachment} />
         </StagedItem>
       )}
       {photo && (

@@ -5,8 +5,8 @@ import { useErrorMessage, useIsOnline } from '../../../hooks';
 import { Icon, Row, Stack, Text, TextLink, useToast } from '../../common';
 import { useOutbox } from '../hooks/useOutbox';
 import type { QueuedMessage } from '../utils/Outbox';
-import { AttachmentCard } from './AttachmentCard';
 import { Bubble, PHOTO_STYLE } from './Bubble';
+import { UnsentAttachmentCard } from './UnsentAttachmentCard';
 
 interface QueuedMessageRowProps {
   message: QueuedMessage;
@@ -32,7 +32,7 @@ export function QueuedMessageRow({ message }: QueuedMessageRowProps) {
             style={PHOTO_STYLE}
           />
         )}
-        {attachment && <AttachmentCard kind={attachment.kind} />}
+        {attachment && <UnsentAttachmentCard {...attachment} />}
       </Bubble>
       {errorCode ? (
         <Stack gap={0} align="flex-end" style={{ maxWidth: '100%' }}>

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../types';
 import { getBusinessDate, useDateFormatter } from '../../../utils';
-import { Icon, Row, Stack, Text, Touchable } from '../../common';
+import { Icon, Row, Stack, Text } from '../../common';
 import { PrivateImage } from '../../data';
 import { getPhotoPath, type ThreadId } from '../utils/createThreadClient';
 import type { ChatMessage } from '../utils/mergeMessages';
@@ -59,16 +59,15 @@ export const SentMessageRow = memo(function SentMessageRow({
       )}
       <Bubble isOwn={isOwn} body={body}>
         {!!photoPath && (
-          <Touchable
-            accessibilityLabel={t('chat.photo.open')}
-            onPress={() => onOpenPhoto(photoPath)}
-          >
-            <PrivateImage
-              path={photoPath}
-              accessibilityLabel={t('chat.photo.label')}
-              style={PHOTO_STYLE}
-            />
-          </Touchable>
+          <PrivateImage
+            path={photoPath}
+            accessibilityLabel={t('chat.photo.label')}
+            action={{
+              label: t('chat.photo.open'),
+              onPress: () => onOpenPhoto(photoPath),
+            }}
+            style={PHOTO_STYLE}
+          />
         )}
         {attachment && (
           <AttachmentCard
