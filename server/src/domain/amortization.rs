@@ -53,9 +53,7 @@ pub fn solve_monthly_rate(present_value: Money, amounts: &[Money]) -> Decimal {
     if !present_value.is_positive() || amounts.iter().copied().sum::<Money>() <= present_value {
         return Decimal::ZERO;
     }
-    // Present value is a convex, increasing polynomial of the discount factor, so Newton's
-    // method converges from 1.
-    let mut discount_factor = Decimal::ONE;
+    let mut discount_factor = estimate_discount_factor(present_value, amounts);
     for _ in 0..MAX_SOLVER_ITERATIONS {
         let (mut value, mut slope) = (Decimal::ZERO, Decimal::ZERO);
         for amount in amounts.iter().rev() {
@@ -70,6 +68,35 @@ pub fn solve_monthly_rate(present_value: Money, amounts: &[Money]) -> Decimal {
         }
     }
     Decimal::ONE / discount_factor - Decimal::ONE
+}
+
+/// Runs the same iteration in binary fixed point, whose products need no rescaling. The decimal
+/// solver then takes one step and not about seven, which matters to a preview of 24 terms.
+///
+/// Present value is a convex, increasing polynomial of the discount factor, so Newton's method
+/// converges from 1. Amounts of up to 10 integer digits keep every product within `i128`.
+fn estimate_discount_factor(present_value: Money, amounts: &[Money]) -> Decimal {
+    const FRACTION_BITS: u32 = 40;
+    const ONE: i128 = 1 << FRACTION_BITS;
+    let to_fixed_point = |amount: Money| (amount * Decimal::ONE_HUNDRED).as_i128() << FRACTION_BITS;
+    let target = to_fixed_point(present_value);
+    let coefficients: Vec<_> = amounts.iter().rev().copied().map(to_fixed_point).collect();
+
+    let mut discount_factor = ONE;
+    for _ in 0..MAX_SOLVER_ITERATIONS {
+        let (mut value, mut slope) = (0, 0);
+        for coefficient in &coefficients {
+            value += coefficient;
+            slope = ((slope * discount_factor) >> FRACTION_BITS) + value;
+            value = (value * discount_factor) >> FRACTION_BITS;
+        }
+        let step = ((value - target) << FRACTION_BITS) / slope;
+        if step <= 0 {
+            break;
+        }
+        discount_factor -= step;
+    }
+    Decimal::from(discount_factor) / Decimal::from(ONE)
 }
 
 pub fn convert_to_yearly_rate(monthly_rate: Decimal) -> Rate {
@@ -90,6 +117,17 @@ mod tests {
             Rate::round_half_up(monthly_rate * dec!(12)),
             Rate::from_basis_points(1050)
         );
+    }
+
+    #[test]
+    fn estimate_is_within_the_solver_tolerance_at_both_extremes() {
+        for (pesos, installment_pesos) in [(1_000, 110), (999_999_999, 110_666_666)] {
+            let present_value = Money::from_pesos(pesos);
+            let amounts = [Money::from_pesos(installment_pesos); 24];
+            let exact = Decimal::ONE / (Decimal::ONE + solve_monthly_rate(present_value, &amounts));
+            let error = estimate_discount_factor(present_value, &amounts) - exact;
+            assert!(error.abs() < SOLVER_STEP_TOLERANCE, "{error}");
+        }
     }
 
     #[test]
