@@ -5,7 +5,7 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::errors::{ID_GUESS_LIMITED, ID_NUMBER_MISMATCH};
+use super::errors::{ID_GUESS_LIMITED, ID_NUMBER_INCORRECT};
 use crate::{
     AppState,
     auth::{
@@ -97,7 +97,9 @@ async fn verify_id_number(state: &AppState, user_id: Uuid, id_number: &str) -> A
     let subject = user_id.to_string();
     ID_GUESS_LIMIT.consume_attempt(state, &subject).await?;
     if !matches_id_on_file(state, user_id, id_number).await? {
-        return Err(ID_NUMBER_MISMATCH.for_field("idNumber", "idNumber does not match the profile"));
+        return Err(
+            ID_NUMBER_INCORRECT.for_field("idNumber", "idNumber does not match the profile")
+        );
     }
     ID_GUESS_LIMIT.reset_attempts(state, &subject).await
 }

@@ -66,14 +66,14 @@ test('a wrong ID number keeps the code', async () => {
   const server = createTestServer().refuse(
     'post',
     '/profile/pin/reset',
-    'id_number_mismatch',
+    'id_number_incorrect',
     422,
     {
-      fieldErrors: [{ field: 'idNumber', code: 'id_number_mismatch' }],
+      fieldErrors: [{ field: 'idNumber', code: 'id_number_incorrect' }],
     }
   );
   await renderScreen(ResetPinScreen, { server });
   await resetPin();
-  expect(await screen.findByText(en.errors.id_number_mismatch)).toBeVisible();
+  expect(await screen.findByText(en.errors.id_number_incorrect)).toBeVisible();
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('481902');
 });

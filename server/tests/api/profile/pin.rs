@@ -114,7 +114,7 @@ async fn mistyped_id_number_keeps_code_usable() {
     let code = request_reset_code(&app, &client).await;
     submit_reset(&client, &code, "1")
         .await
-        .assert_error(422, "id_number_mismatch");
+        .assert_error(422, "id_number_incorrect");
     let (start, end) = borrower.id_number.split_at(4);
     submit_reset(&client, &code, &format!("{start}- {end}"))
         .await

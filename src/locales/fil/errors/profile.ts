@@ -7,7 +7,7 @@ export const profileErrors: typeof english = {
     'Hanggang 5 account lang ang puwede. Magtanggal muna ng isa.',
   payout_account_last: 'Magdagdag muna ng ibang account bago ito tanggalin.',
   email_invalid: 'Maglagay ng email gaya ng maria@example.com.',
-  id_number_mismatch: 'Hindi iyan ang ID number na ginamit mo sa pag-apply.',
+  id_number_incorrect: 'Hindi iyan ang ID number na ginamit mo sa pag-apply.',
   id_guess_limited:
     'Sobrang dami nang maling ID number. Subukan ulit mamaya, o mag-chat sa amin.',
 };
