@@ -12,6 +12,7 @@ import { homeTab } from '../components/home/routes';
 import { loansTab } from '../components/loans/routes';
 import { shopTab } from '../components/shop/routes';
 import { useMe } from '../hooks/useSession';
+import { DeferredTab } from './DeferredTab';
 import { getEntryRoute } from './getEntryRoute';
 import type { TabParamList, TabScreenProps } from './types';
 import { describeTab, useTabOptions } from './useTabOptions';
@@ -39,7 +40,16 @@ export function BorrowerTabs() {
   const { t } = useTranslation();
   const screenOptions = useTabOptions();
   return (
-    <Tab.Navigator screenOptions={screenOptions}>
+    <Tab.Navigator
+      screenOptions={screenOptions}
+      screenLayout={({ route, options, children }) =>
+        route.name === 'Home' ? (
+          children
+        ) : (
+          <DeferredTab title={options.title}>{children}</DeferredTab>
+        )
+      }
+    >
       <Tab.Screen
         name="Home"
         component={isApproved ? homeTab.component : ApplicationRedirect}

@@ -23,7 +23,7 @@ interface QuotePlanProps {
   preview: Schemas['QuotePreview'];
   /** The selected one of the preview's terms. */
   pricing: Schemas['Pricing'];
-  onChangeTerm: (termMonths: number | undefined) => void;
+  onChangeTerm: (termMonths: number) => void;
   onRefetchPreview: () => Promise<unknown>;
   onBack: () => void;
 }
@@ -109,8 +109,8 @@ export function QuotePlan({
         </Text>
       )}
       <TermCard
-        terms={preview.terms.map((term) => term.termMonths)}
-        pricing={pricing}
+        terms={preview.terms}
+        selected={pricing}
         onChange={onChangeTerm}
       />
       <CostBreakdown pricing={pricing} isCash={isCash} />

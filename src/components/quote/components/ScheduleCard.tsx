@@ -22,7 +22,9 @@ export function ScheduleCard({ pricing, dueDates }: ScheduleCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const [isOpen, setIsOpen] = useState(false);
-  const dates = dueDates.slice(0, pricing.termMonths).map(formatDate);
+  const [first, last] = dueDates
+    .filter((_, index) => index === 0 || index === pricing.termMonths - 1)
+    .map(formatDate);
   const handleClose = () => setIsOpen(false);
 
   return (
@@ -32,12 +34,9 @@ export function ScheduleCard({ pricing, dueDates }: ScheduleCardProps) {
           icon={CalendarDays}
           title={t('quote.schedule.title')}
           subtitle={
-            dates.length === 1
-              ? dates[0]
-              : t('quote.schedule.range', {
-                  first: dates[0],
-                  last: dates.at(-1),
-                })
+            last === undefined
+              ? first
+              : t('quote.schedule.range', { first, last })
           }
           onPress={() => setIsOpen(true)}
         />
@@ -49,26 +48,36 @@ export function ScheduleCard({ pricing, dueDates }: ScheduleCardProps) {
         onClose={handleClose}
         footer={<Button label={t('common.done')} onPress={handleClose} />}
       >
-        <ListCard hasDividers={false}>
-          {dates.map((date, index) => (
-            <DetailRow
-              key={date}
-              label={`${index + 1}.  ${date}`}
-              value={formatPeso(
-                index === dates.length - 1
-                  ? pricing.lastInstallment
-                  : pricing.monthlyInstallment
-              )}
-            />
-          ))}
-          <Divider />
-          <DetailRow
-            isTotal
-            label={t('quote.lines.totalRepayable')}
-            value={formatPeso(pricing.totalRepayable)}
-          />
-        </ListCard>
+        <ScheduleRows pricing={pricing} dueDates={dueDates} />
       </Sheet>
     </>
+  );
+}
+
+/** A component of its own, so that a closed sheet formats no rows. */
+function ScheduleRows({ pricing, dueDates }: ScheduleCardProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const dates = dueDates.slice(0, pricing.termMonths).map(formatDate);
+  return (
+    <ListCard hasDividers={false}>
+      {dates.map((date, index) => (
+        <DetailRow
+          key={date}
+          label={`${index + 1}.  ${date}`}
+          value={formatPeso(
+            index === dates.length - 1
+              ? pricing.lastInstallment
+              : pricing.monthlyInstallment
+          )}
+        />
+      ))}
+      <Divider />
+      <DetailRow
+        isTotal
+        label={t('quote.lines.totalRepayable')}
+        value={formatPeso(pricing.totalRepayable)}
+      />
+    </ListCard>
   );
 }

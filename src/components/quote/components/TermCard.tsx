@@ -1,19 +1,30 @@
+import { startTransition, useOptimistic } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../types';
 import { formatPeso } from '../../../utils';
 import { Amount, Card, Slider, Text } from '../../common';
 
 interface TermCardProps {
-  /** The months on offer, ascending. */
-  terms: number[];
-  pricing: Schemas['Pricing'];
-  onChange: (termMonths: number | undefined) => void;
+  /** The terms on offer, shortest first. */
+  terms: Schemas['Pricing'][];
+  selected: Schemas['Pricing'];
+  onChange: (termMonths: number) => void;
 }
 
-export function TermCard({ terms, pricing, onChange }: TermCardProps) {
+export function TermCard({ terms, selected, onChange }: TermCardProps) {
   const { t } = useTranslation();
+  const [pricing, showPricing] = useOptimistic(selected);
   const formatMonths = (count?: number) => t('quote.months', { count });
   const months = formatMonths(pricing.termMonths);
+
+  // This card follows the finger; the rest of the plan renders after it.
+  const handleChange = (index: number) =>
+    startTransition(() => {
+      const next = terms[index] ?? selected;
+      showPricing(next);
+      onChange(next.termMonths);
+    });
+
   return (
     <Card gap={0}>
       <Text variant="bodySmall" color="textSecondary" align="center">
@@ -32,12 +43,14 @@ export function TermCard({ terms, pricing, onChange }: TermCardProps) {
         <Slider
           label={t('quote.term')}
           valueText={months}
-          value={terms.indexOf(pricing.termMonths)}
+          value={terms.findIndex(
+            (term) => term.termMonths === pricing.termMonths
+          )}
           min={0}
           max={terms.length - 1}
-          minLabel={formatMonths(terms[0])}
-          maxLabel={formatMonths(terms.at(-1))}
-          onChange={(index) => onChange(terms[index])}
+          minLabel={formatMonths(terms[0]?.termMonths)}
+          maxLabel={formatMonths(terms.at(-1)?.termMonths)}
+          onChange={handleChange}
         />
       )}
     </Card>
