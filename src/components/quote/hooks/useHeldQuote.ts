@@ -9,6 +9,12 @@ import { useApi, useDebouncedValue } from '../../../hooks';
 import { unwrap } from '../../../services/api';
 import type { Schemas } from '../../../types';
 
+/** The deadline counts from receipt, so the phone's own clock can be wrong. */
+function addDeadline(quote: Schemas['Quote']) {
+  const lifetimeMs = moment.utc(quote.expiresAt).diff(quote.createdAt);
+  return { ...quote, deadlineMs: Date.now() + lifetimeMs };
+}
+
 /** Holds the price of `request` once the term slider rests. */
 export function useHeldQuote(
   request: Schemas['QuoteRequest'],
@@ -20,12 +26,8 @@ export function useHeldQuote(
     useDebouncedValue(request.termMonths) === request.termMonths;
   const options = queryOptions({
     queryKey: ['quotes', request],
-    queryFn: async () => {
-      const quote = await unwrap(api.POST('/quotes', { body: request }));
-      // Counted from receipt, so the phone's own clock can be wrong.
-      const lifetimeMs = moment.utc(quote.expiresAt).diff(quote.createdAt);
-      return { ...quote, deadlineMs: Date.now() + lifetimeMs };
-    },
+    queryFn: () =>
+      unwrap(api.POST('/quotes', { body: request })).then(addDeadline),
     // A quote changes only on request, and a later screen never reuses it.
     staleTime: Infinity,
     gcTime: 0,
