@@ -93,7 +93,7 @@ test('a freeze from search appears in the audit log', async ({
 }) => {
   await createNamedBorrower(server, 'Gina Peñaflor');
   await app.openSignedIn(await createAgent(server));
-  await app.getField('Search name or number').fill('penaf');
+  await app.getField('Name or number').fill('penaf');
   await app.getButton(/Gina Peñaflor/).click();
 
   await app.getButton('Freeze borrowing').click();

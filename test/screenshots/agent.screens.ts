@@ -59,7 +59,7 @@ async function openSummary(context: Context) {
     LONG_NAME
   );
   await context.app.openSignedIn(agent);
-  await context.app.getField('Search name or number').fill(borrower.phone);
+  await context.app.getField('Name or number').fill(borrower.phone);
   await context.app.getButton(/Approved/).click();
   await context.app.getText('Recent payments').waitFor();
 }
@@ -100,7 +100,10 @@ defineScreens('agent', {
   'queue': async (context) => {
     await fillQueue(context.server);
     await openConsole(context);
-    await context.app.getText(/^Reply soon/).first().waitFor();
+    await context.app
+      .getText(/^Reply soon/)
+      .first()
+      .waitFor();
   },
   'queue-empty': async (context) => {
     await stubRequests(context.app, QUEUE_URL, { items: [], nextCursor: null });
@@ -129,7 +132,7 @@ defineScreens('agent', {
   },
   'search-empty': async (context) => {
     await openConsole(context);
-    await context.app.getField('Search name or number').fill('Zzyzx');
+    await context.app.getField('Name or number').fill('Zzyzx');
     await context.app.getText('No borrower found').waitFor();
   },
   'account': async (context) => {

@@ -82,10 +82,7 @@ test('searches as the agent types', async () => {
     }))
   );
 
-  await userEvent.type(
-    await screen.findByLabelText('Search name or number'),
-    'nina'
-  );
+  await userEvent.type(await screen.findByLabelText('Name or number'), 'nina');
 
   expect(await screen.findByText('0928 123 4567')).toBeOnTheScreen();
 });

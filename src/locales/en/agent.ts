@@ -25,7 +25,7 @@ export const agent = {
     },
   },
   search: {
-    label: 'Search name or number',
+    label: 'Name or number',
     emptyTitle: 'No borrower found',
     emptyMessage:
       'Type the start of a name, or at least the first 4 digits of a mobile number.',

@@ -28,7 +28,7 @@ export const agent: typeof english = {
     },
   },
   search: {
-    label: 'Pangalan o number',
+    label: 'Maghanap',
     emptyTitle: 'Walang nahanap na borrower',
     emptyMessage:
       'I-type ang simula ng pangalan, o kahit unang 4 na digit ng mobile number.',
