@@ -57,13 +57,15 @@ export function Composer({
   const reportTyping = useTypingReporter(threadId);
   const [draft, setDraft] = useDraft(threadId);
   const [photo, setPhoto] = useState<Photo>();
-  const [failure, setFailure] = useState<'photo.failed' | 'storageFailed'>();
+  const [failure, setFailure] = useState<
+    'chat.photo.failed' | 'chat.storageFailed'
+  >();
 
   const picker = useMutation({
     mutationFn: () => photos.pickPhoto(),
     onMutate: () => setFailure(undefined),
     onSuccess: (picked) => picked && setPhoto(picked),
-    onError: () => setFailure('photo.failed'),
+    onError: () => setFailure('chat.photo.failed'),
   });
 
   const queueMessage = async (content: MessageContent) => {
@@ -79,7 +81,7 @@ export function Composer({
     } catch {
       setDraft(content.body);
       setPhoto(content.photo);
-      setFailure('storageFailed');
+      setFailure('chat.storageFailed');
     }
   };
   const sender = useMutation({ mutationFn: queueMessage });
@@ -122,9 +124,7 @@ export function Composer({
       )}
       <FieldError
         message={
-          isTooLong
-            ? t('errors.message_too_long')
-            : failure && t(`chat.${failure}`)
+          isTooLong ? t('errors.message_too_long') : failure && t(failure)
         }
       />
       <Row gap={8} align="flex-end" style={{ marginLeft: -10 }}>
