@@ -43,5 +43,11 @@ export default defineConfig({
       timeout: 300_000,
       use: { contextOptions: { reducedMotion: 'reduce' } },
     },
+    {
+      name: 'bench',
+      testDir: 'test/bench',
+      testMatch: '*.bench.ts',
+      timeout: 600_000,
+    },
   ],
 });

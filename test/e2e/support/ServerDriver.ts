@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { DevApi, type TestLogin } from '../../../dev/DevApi.ts';
 
 export interface Borrower {
+  userId: string;
   token: string;
   pin: string;
   payoutAccountId: string;

@@ -16,6 +16,7 @@ const LOG_DIRECTORY = 'test-results';
 export interface Backend {
   apiUrl: string;
   previewUrl: string;
+  databaseUrl: string;
   stop(): Promise<void>;
 }
 
@@ -77,6 +78,7 @@ export async function startBackend(): Promise<Backend> {
   return {
     apiUrl: devServer.apiUrl,
     previewUrl: `http://${preview.address}`,
+    databaseUrl: createDatabaseUrl(databaseName),
     async stop() {
       await Promise.all([preview.close(), devServer.stop()]);
       dropDatabase(databaseName);
