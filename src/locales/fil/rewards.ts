@@ -19,7 +19,7 @@ export const rewards: typeof english = {
     message: 'Mas mababa na ang rate ng susunod mong loan.',
   },
   savings: {
-    title: 'Tipid ka ng {{amount}} sa Tier {{tier}}',
+    title: 'Tipid ka ng {{amount}} sa Tier\u00a0{{tier}}',
     example: 'Sa {{amount}} na cash loan na {{termMonths}} buwan',
   },
   upcoming: {
