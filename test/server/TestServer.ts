@@ -1,7 +1,13 @@
 import type { LiveEvent } from '../../src/services/api';
 import type { Schemas } from '../../src/types';
 import { FakeSocket } from './FakeSocket';
-import type { Handler, Method, PathFor, ReceivedRequest, RequestFor } from './types';
+import type {
+  Handler,
+  Method,
+  PathFor,
+  ReceivedRequest,
+  RequestFor,
+} from './types';
 
 type Problem = Schemas['Problem'];
 
@@ -11,7 +17,14 @@ export class Refusal extends Error {
 
   constructor(code: Problem['code'], status = 422, rest?: Partial<Problem>) {
     super(code);
-    this.problem = { code, status, title: code, detail: code, fieldErrors: [], ...rest };
+    this.problem = {
+      code,
+      status,
+      title: code,
+      detail: code,
+      fieldErrors: [],
+      ...rest,
+    };
   }
 }
 
@@ -70,7 +83,10 @@ export class TestServer {
     return this.on(method, path, () => new Promise<never>(() => undefined));
   }
 
-  getRequests<M extends Method, Path extends PathFor<M>>(method: M, path: Path) {
+  getRequests<M extends Method, Path extends PathFor<M>>(
+    method: M,
+    path: Path
+  ) {
     const matches: ReceivedRequest[] = this.requests.filter(
       ({ routeKey }) => routeKey === `${method} ${path}`
     );
@@ -91,7 +107,9 @@ export class TestServer {
 
   readonly fetch: typeof fetch = (input, init) =>
     new Promise((resolve, reject) => {
-      init?.signal?.addEventListener('abort', () => reject(new Error('Aborted')));
+      init?.signal?.addEventListener('abort', () =>
+        reject(new Error('Aborted'))
+      );
       this.handleRequest(new Request(input)).then(resolve, reject);
     });
 
@@ -102,7 +120,9 @@ export class TestServer {
     const { pathname, searchParams } = new URL(request.url);
     const method = request.method.toLowerCase();
     const [route] = [...this.routes.values()]
-      .filter((item) => item.method === method && matchPath(item.path, pathname))
+      .filter(
+        (item) => item.method === method && matchPath(item.path, pathname)
+      )
       .sort((first, second) => countParams(first) - countParams(second));
     if (route === undefined) {
       console.warn(`TestServer has no handler for ${method} ${pathname}`);

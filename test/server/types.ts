@@ -28,7 +28,10 @@ export interface ReceivedRequest<Body = unknown> {
   body: Body;
 }
 
-export type RequestFor<M extends Method, Path extends keyof paths> = ReceivedRequest<RequestBodyOf<paths[Path][M]>>;
+export type RequestFor<
+  M extends Method,
+  Path extends keyof paths,
+> = ReceivedRequest<RequestBodyOf<paths[Path][M]>>;
 
 export type Handler<M extends Method, Path extends keyof paths> = (
   request: RequestFor<M, Path>

@@ -1,6 +1,5 @@
 export const common = {
   back: 'Back',
-  cancel: 'Cancel',
   choose: 'Choose one',
   chooseDate: 'Choose a date',
   clear: 'Clear',

@@ -2,7 +2,6 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   back: 'Bumalik',
-  cancel: 'I-cancel',
   choose: 'Pumili ng isa',
   chooseDate: 'Pumili ng petsa',
   clear: 'Burahin',

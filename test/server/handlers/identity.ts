@@ -1,5 +1,11 @@
 import { TEST_PHONE } from '../fixtures/auth';
-import { BPI_ACCOUNT, createKycResult, createProfile, GCASH_ACCOUNT, PROVINCES } from '../fixtures/identity';
+import {
+  BPI_ACCOUNT,
+  createKycResult,
+  createProfile,
+  GCASH_ACCOUNT,
+  PROVINCES,
+} from '../fixtures/identity';
 import type { TestServer } from '../TestServer';
 
 /** Default handlers for onboarding and profile. */
@@ -12,13 +18,26 @@ export function addIdentityHandlers(server: TestServer): void {
     .on('get', '/kyc', () => createKycResult())
     .on('get', '/profile', () => createProfile())
     .on('patch', '/profile', ({ body }) =>
-      createProfile({ email: body.email || null, isPushEnabled: body.isPushEnabled ?? true })
+      createProfile({
+        email: body.email || null,
+        isPushEnabled: body.isPushEnabled ?? true,
+      })
     )
     .on('post', '/profile/pin', () => undefined)
     .on('post', '/profile/pin/check', () => undefined)
-    .on('post', '/profile/pin/reset-code', () => ({ phone: TEST_PHONE, expiresInSeconds: 300 }))
-    .on('post', '/profile/pin/reset', () => ({ securityHoldUntil: '2027-01-11T01:00:00Z' }))
-    .on('get', '/profile/deletion', () => ({ requestedAt: null, erasureDate: '2027-02-09', waitsFor: null, hasTransactions: false }))
+    .on('post', '/profile/pin/reset-code', () => ({
+      phone: TEST_PHONE,
+      expiresInSeconds: 300,
+    }))
+    .on('post', '/profile/pin/reset', () => ({
+      securityHoldUntil: '2027-01-11T01:00:00Z',
+    }))
+    .on('get', '/profile/deletion', () => ({
+      requestedAt: null,
+      erasureDate: '2027-02-09',
+      waitsFor: null,
+      hasTransactions: false,
+    }))
     .on('get', '/payout-institutions', () => ({
       items: [
         { id: 'gcash', name: 'GCash', kind: 'ewallet' },
@@ -36,6 +55,11 @@ export function addIdentityHandlers(server: TestServer): void {
       supportEmail: 'support@gaan.example',
     }))
     .on('get', '/legal/{document}', ({ pathParams, query }) => ({
-      sections: [{ heading: 'Heading', paragraphs: [`${pathParams.document} in ${query.language}`] }],
+      sections: [
+        {
+          heading: 'Heading',
+          paragraphs: [`${pathParams.document} in ${query.language}`],
+        },
+      ],
     }));
 }

@@ -17,10 +17,19 @@ export function addPaymentsHandlers(server: TestServer): void {
     .on('post', '/payments', () => createSucceededPayment())
     .on('get', '/payments/{id}', () => createPendingPayment())
     .on('post', '/payments/{id}/refresh', () => createPendingPayment())
-    .on('get', '/wallet', () => ({ balance: '2000.00', isAutoPayEnabled: false }))
-    .on('get', '/wallet/entries', () => ({ items: [createWalletEntry()], nextCursor: null }))
+    .on('get', '/wallet', () => ({
+      balance: '2000.00',
+      isAutoPayEnabled: false,
+    }))
+    .on('get', '/wallet/entries', () => ({
+      items: [createWalletEntry()],
+      nextCursor: null,
+    }))
     .on('post', '/wallet/cashin', () => createPendingPayment({ loanId: null }))
-    .on('put', '/wallet/auto-pay', ({ body }) => ({ balance: '2000.00', isAutoPayEnabled: body.isEnabled }))
+    .on('put', '/wallet/auto-pay', ({ body }) => ({
+      balance: '2000.00',
+      isAutoPayEnabled: body.isEnabled,
+    }))
     .on('post', '/wallet/withdrawals', () => createWithdrawal('sending'))
     .on('get', '/wallet/withdrawals/{id}', () => createWithdrawal('sending'));
 }

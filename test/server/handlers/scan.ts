@@ -16,7 +16,10 @@ export function addScanHandlers(server: TestServer): void {
       dueDate: '2027-02-15',
     }))
     .on('get', '/credit-line/bills', () => ({ items: [], nextCursor: null }))
-    .on('get', '/credit-line/purchases', () => ({ items: [], nextCursor: null }))
+    .on('get', '/credit-line/purchases', () => ({
+      items: [],
+      nextCursor: null,
+    }))
     .on('get', '/credit-line/purchases/{id}', () => createCreditPurchase())
     .on('post', '/store-requests/scans', () => createStoreRequest())
     .on('post', '/checkout/sales', () => createSale())

@@ -10,7 +10,10 @@ import {
 import type { TestServer } from '../TestServer';
 
 /** Serves `messages`, oldest first, as the thread, and appends what is sent. */
-export function addThreadHandlers(server: TestServer, messages: Schemas['ChatMessage'][]): TestServer {
+export function addThreadHandlers(
+  server: TestServer,
+  messages: Schemas['ChatMessage'][]
+): TestServer {
   const listMessages = ({ query }: { query: Record<string, string> }) =>
     createPage(
       messages
@@ -18,8 +21,16 @@ export function addThreadHandlers(server: TestServer, messages: Schemas['ChatMes
         .slice(-Number(query.limit))
         .reverse()
     );
-  const appendMessage = ({ clientId, body, photoId }: Schemas['SendMessageRequest'], isFromAgent: boolean) => {
-    const message = createChatMessage(messages.length + 1, { clientId, body, photoId, isFromAgent });
+  const appendMessage = (
+    { clientId, body, photoId }: Schemas['SendMessageRequest'],
+    isFromAgent: boolean
+  ) => {
+    const message = createChatMessage(messages.length + 1, {
+      clientId,
+      body,
+      photoId,
+      isFromAgent,
+    });
     messages.push(message);
     return message;
   };
@@ -27,7 +38,9 @@ export function addThreadHandlers(server: TestServer, messages: Schemas['ChatMes
     .on('get', '/chat/messages', listMessages)
     .on('post', '/chat/messages', ({ body }) => appendMessage(body, false))
     .on('get', '/agent/borrowers/{id}/chat/messages', listMessages)
-    .on('post', '/agent/borrowers/{id}/chat/messages', ({ body }) => appendMessage(body, true));
+    .on('post', '/agent/borrowers/{id}/chat/messages', ({ body }) =>
+      appendMessage(body, true)
+    );
 }
 
 export function addSupportHandlers(server: TestServer): void {
@@ -36,7 +49,10 @@ export function addSupportHandlers(server: TestServer): void {
     .on('post', '/chat/read', () => undefined)
     .on('post', '/chat/typing', () => undefined)
     .on('post', '/chat/photos', () => ({ photoId: 'photo-1' }))
-    .on('get', '/agent/workload', () => ({ waitingChatCount: 1, reviewCount: 0 }))
+    .on('get', '/agent/workload', () => ({
+      waitingChatCount: 1,
+      reviewCount: 0,
+    }))
     .on('get', '/agent/queue', () => createPage([createThreadSummary()]))
     .on('get', '/agent/reviews', () => createPage([]))
     .on('post', '/agent/search', () => ({ items: [] }))
@@ -44,13 +60,22 @@ export function addSupportHandlers(server: TestServer): void {
     .on('get', '/agent/borrowers/{id}/audit', () => createPage([]))
     .on('post', '/agent/borrowers/{id}/freeze', () => undefined)
     .on('post', '/agent/borrowers/{id}/unfreeze', () => undefined)
-    .on('get', '/agent/borrowers/{id}/thread', () => ({ thread: createThreadSummary() }))
+    .on('get', '/agent/borrowers/{id}/thread', () => ({
+      thread: createThreadSummary(),
+    }))
     .on('post', '/agent/borrowers/{id}/thread/take-over', () => undefined)
     .on('post', '/agent/borrowers/{id}/thread/close', () => undefined)
     .on('get', '/agent/borrowers/{id}/chat', () => createChatStatus())
     .on('post', '/agent/borrowers/{id}/chat/typing', () => undefined)
-    .on('get', '/agent/borrowers/{id}/application', () => ({ applicant: createReviewSubject(), duplicates: [] }))
+    .on('get', '/agent/borrowers/{id}/application', () => ({
+      applicant: createReviewSubject(),
+      duplicates: [],
+    }))
     .on('post', '/agent/borrowers/{id}/application/approve', () => undefined)
     .on('post', '/agent/borrowers/{id}/application/reject', () => undefined)
-    .on('post', '/agent/borrowers/{id}/application/move-account', () => undefined);
+    .on(
+      'post',
+      '/agent/borrowers/{id}/application/move-account',
+      () => undefined
+    );
 }
