@@ -3,6 +3,10 @@
 use clap::Parser;
 use gaan_server::commands::Command;
 
+/// The system allocator takes about a tenth of the CPU time of a small request.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+
 /// Every option can also be set as an environment variable: --token-secret is TOKEN_SECRET.
 #[derive(Parser)]
 #[command(version)]

@@ -19,7 +19,7 @@ use tracing_subscriber::EnvFilter;
 struct Arguments {
     #[arg(long, env, default_value = "postgres://127.0.0.1/gaan_dev")]
     database_url: String,
-    #[arg(long, env, default_value = "127.0.0.1:4000")]
+    #[arg(long, env, default_value = "127.0.0.1:8080")]
     listen_address: SocketAddr,
     #[arg(long, env, default_value_t = 20)]
     database_pool_size: u32,

@@ -2,7 +2,7 @@
 
 use std::sync::LazyLock;
 
-use chrono::TimeDelta;
+use chrono::{DateTime, TimeDelta, Utc};
 use jsonwebtoken::{Algorithm, Header, Validation};
 use serde::{Deserialize, Serialize};
 use sqlx::PgExecutor;
@@ -69,20 +69,32 @@ pub async fn create_session(state: &AppState, user_id: Uuid) -> ApiResult<String
 }
 
 pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Session> {
+    load_session(&state.pool, decode_session_id(state, token)?, state.now()).await
+}
+
+pub fn decode_session_id(state: &AppState, token: &str) -> ApiResult<Uuid> {
     let decoded =
         jsonwebtoken::decode::<Claims>(token, &state.secrets.token_decoding_key, &TOKEN_VALIDATION)
             .map_err(|_| {
                 UNAUTHENTICATED.with_detail("token is malformed or has a wrong signature")
             })?;
+    Ok(decoded.claims.sid)
+}
+
+pub async fn load_session(
+    executor: impl PgExecutor<'_>,
+    session_id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<Session> {
     sqlx::query_as!(
         Session,
         r#"SELECT sessions.id, user_id, role AS "role: Role", store_id
            FROM sessions JOIN users ON users.id = user_id
            WHERE sessions.id = $1 AND expires_at > $2"#,
-        decoded.claims.sid,
-        state.now(),
+        session_id,
+        now,
     )
-    .fetch_optional(&state.pool)
+    .fetch_optional(executor)
     .await?
     .ok_or_else(|| UNAUTHENTICATED.with_detail("session has expired or was revoked"))
 }

@@ -26,7 +26,7 @@ const JOB_SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 
 #[derive(clap::Args)]
 pub struct ServeArguments {
-    #[arg(long, env, default_value = "127.0.0.1:4000")]
+    #[arg(long, env, default_value = "127.0.0.1:8080")]
     listen_address: SocketAddr,
     #[command(flatten)]
     database: DatabaseSettings,
