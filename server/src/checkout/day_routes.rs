@@ -88,10 +88,11 @@ pub async fn get_sales_summary(
     Query(day): Query<DayQuery>,
 ) -> ApiResult<Json<SalesSummary>> {
     let day = day.resolve_day(state.today());
+    // The LIMIT keeps the planner from scanning all loans to join one day's sales.
     let totals = sqlx::query!(
         r#"SELECT count(*) AS "sale_count!", coalesce(sum(price), 0) AS "price!: Money",
                coalesce(sum(down_payment + processing_fee), 0) AS "collected!: Money"
-           FROM sales JOIN loans ON loans.id = loan_id
+           FROM sales, LATERAL (SELECT * FROM loans WHERE id = loan_id LIMIT 1) AS loans
            WHERE sales.store_id = $1 AND sales.created_at >= $2 AND sales.created_at < $3
                AND disbursed_at IS NOT NULL AND state <> 'cancelled'"#,
         cashier.store_id,
