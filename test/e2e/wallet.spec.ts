@@ -43,7 +43,7 @@ test('a cold start with no network shows the cached wallet', async ({
   const borrower = await server.createApprovedBorrower({
     walletBalance: '2000.00',
   });
-  await app.openSignedIn(borrower, { link: 'gaan://wallet' });
+  await app.openSignedIn(borrower);
   await app.page.waitForFunction(() =>
     JSON.stringify(localStorage).includes('balanceAfter')
   );

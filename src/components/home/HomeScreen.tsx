@@ -16,7 +16,7 @@ import {
 } from '../common';
 import { OfflineNotice, QueryContent } from '../data';
 import { useLoansQuery } from '../loans';
-import { useWalletQuery } from '../wallet';
+import { useWalletEntriesQuery, useWalletQuery } from '../wallet';
 import { HomeContent } from './components/HomeContent';
 import { useAccountQuery } from './hooks/useAccountQuery';
 
@@ -27,6 +27,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   // Keeps the loans and the wallet readable offline, even if they were never opened.
   useLoansQuery('active');
   useWalletQuery();
+  useWalletEntriesQuery();
   const refresh = useRefresh({
     refetch: () => invalidateTopic(queryClient, 'account'),
   });

@@ -1,2 +1,5 @@
-export { useWalletQuery } from './hooks/useWalletQueries';
+export {
+  useWalletEntriesQuery,
+  useWalletQuery,
+} from './hooks/useWalletQueries';
 export type { WalletParamList } from './routes';
