@@ -16,6 +16,8 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
+  // Also keeps tests in a worker on small machines, where a cache timer would hold Jest open.
+  workerIdleMemoryLimit: '2GB',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
