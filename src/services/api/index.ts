@@ -4,4 +4,4 @@ export { createApiClient, createAuthHeaders, unwrap } from './createApiClient';
 export type { ApiClient } from './createApiClient';
 export { encodeMultipart } from './encodeMultipart';
 export type { LiveEvent, LiveTopic } from './LiveEventClient';
-export { invalidateTopic, persisted } from './queryCache';
+export { invalidateTopic, persisted, refreshQueries } from './queryCache';

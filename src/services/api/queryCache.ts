@@ -1,5 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import {
+  onlineManager,
+  QueryClient,
+  type QueryFilters,
+} from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
@@ -49,12 +53,34 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/**
+ * Refetches queries whose data changed on the server. Use it instead of
+ * `invalidateQueries`, which joins a query's first request when that is still
+ * in flight, although its response can predate the change.
+ */
+export async function refreshQueries(
+  queryClient: QueryClient,
+  filters: QueryFilters
+): Promise<void> {
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await Promise.all([
+    queryClient.invalidateQueries(filters),
+    ...loadingQueries.map(async ({ promise, queryKey }) => {
+      await Promise.allSettled([promise]);
+      await queryClient.invalidateQueries({ queryKey, exact: true });
+    }),
+  ]);
+}
+
 /** `ready` means that events of any topic may have been missed. */
 export function invalidateTopic(
   queryClient: QueryClient,
   topic: LiveTopic
 ): Promise<void> {
-  return queryClient.invalidateQueries({
+  return refreshQueries(queryClient, {
     predicate: ({ meta }) => {
       const topics = meta?.topics ?? ['account'];
       return topic === 'ready' ? topics.length > 0 : topics.includes(topic);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLiveEvent, useRefresh } from '../../../hooks';
+import { useRefresh } from '../../../hooks';
 import type { Schemas } from '../../../types';
 import { formatPeso } from '../../../utils';
 import {
@@ -60,7 +60,6 @@ export function ReviewPane({ borrowerId, onBack }: ReviewPaneProps) {
   const [openSheet, setOpenSheet] = useState<
     'approve' | 'reject' | 'move' | null
   >(null);
-  useLiveEvent('queue', ({ id }) => id === borrowerId && void review.refetch());
 
   const isInReview = review.data?.applicant.application.status === 'review';
   // An ID has one limit, so the alternative to rejecting its duplicate is a move.

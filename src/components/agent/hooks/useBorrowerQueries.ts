@@ -2,10 +2,11 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryKey,
   type QueryMeta,
 } from '@tanstack/react-query';
 import { useApi, useLiveEvent, usePagedQuery } from '../../../hooks';
-import { unwrap, type ApiClient } from '../../../services/api';
+import { refreshQueries, unwrap, type ApiClient } from '../../../services/api';
 import type { Schemas } from '../../../types';
 
 /**
@@ -19,6 +20,16 @@ const audited: { gcTime: number; meta: QueryMeta } = {
 
 /** A claim expires without an event. */
 const CLAIM_POLL_INTERVAL_MS = 30_000;
+
+/** Refetches `queryKey` when a colleague or the borrower changes the case. */
+function useRefreshOnQueueEvent(borrowerId: string, queryKey: QueryKey): void {
+  const queryClient = useQueryClient();
+  useLiveEvent('queue', ({ id }) => {
+    if (id === borrowerId) {
+      void refreshQueries(queryClient, { queryKey });
+    }
+  });
+}
 
 export function useOverviewQuery(id: string) {
   const api = useApi();
@@ -34,8 +45,10 @@ export function useOverviewQuery(id: string) {
 
 export function useThreadSummaryQuery(id: string) {
   const api = useApi();
-  const query = useQuery({
-    queryKey: ['agent', id, 'thread'],
+  const queryKey = ['agent', id, 'thread'];
+  useRefreshOnQueueEvent(id, queryKey);
+  return useQuery({
+    queryKey,
     queryFn: ({ signal }) =>
       unwrap(
         api.GET('/agent/borrowers/{id}/thread', {
@@ -48,14 +61,14 @@ export function useThreadSummaryQuery(id: string) {
       state.data?.thread?.claim ? CLAIM_POLL_INTERVAL_MS : false,
     ...audited,
   });
-  useLiveEvent('queue', (event) => event.id === id && void query.refetch());
-  return query;
 }
 
 export function useReviewQuery(id: string) {
   const api = useApi();
+  const queryKey = ['agent', id, 'review'];
+  useRefreshOnQueueEvent(id, queryKey);
   return useQuery({
-    queryKey: ['agent', id, 'review'],
+    queryKey,
     queryFn: ({ signal }) =>
       unwrap(
         api.GET('/agent/borrowers/{id}/application', {
@@ -97,7 +110,6 @@ export function useBorrowerMutation<Variables = void>(
   return useMutation({
     mutationFn: (variables: Variables) =>
       sendRequest(api, { path: { id } }, variables),
-    onSettled: () =>
-      void queryClient.invalidateQueries({ queryKey: ['agent'] }),
+    onSettled: () => void refreshQueries(queryClient, { queryKey: ['agent'] }),
   });
 }

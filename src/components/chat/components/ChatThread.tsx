@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useIsOnline, useLiveEvent } from '../../../hooks';
+import { refreshQueries } from '../../../services/api';
 import { useTheme } from '../../../theme';
 import type { Schemas } from '../../../types';
 import { EmptyState, SCROLL_TAB_INDEX } from '../../common';
@@ -50,7 +51,7 @@ export function ChatThread({
   useReadMark(threadId, messages.at(-1)?.seq ?? 0);
   useLiveEvent('chat', ({ id }) => {
     if (threadId !== null && id === threadId) {
-      void queryClient.invalidateQueries({ queryKey: getThreadKey(threadId) });
+      void refreshQueries(queryClient, { queryKey: getThreadKey(threadId) });
     }
   });
 

@@ -6,7 +6,7 @@ import {
 import { useMemo } from 'react';
 import { useApi, type Page } from '../../../hooks';
 import { useServices } from '../../../services';
-import { persisted } from '../../../services/api';
+import { persisted, refreshQueries } from '../../../services/api';
 import { createThreadClient, type ThreadId } from '../utils/createThreadClient';
 import type { ChatMessage } from '../utils/mergeMessages';
 
@@ -70,7 +70,7 @@ export async function cacheSentMessage(
   const queryKey = getLatestKey(threadId);
   const page = queryClient.getQueryData<Page<ChatMessage>>(queryKey);
   if (page === undefined || (page.items[0]?.seq ?? 0) + 1 !== message.seq) {
-    return queryClient.invalidateQueries({ queryKey });
+    return refreshQueries(queryClient, { queryKey });
   }
   queryClient.setQueryData(queryKey, {
     ...page,

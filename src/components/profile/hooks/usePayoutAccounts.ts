@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useApi } from '../../../hooks';
-import { unwrap } from '../../../services/api';
+import { refreshQueries, unwrap } from '../../../services/api';
 import type { Schemas } from '../../../types';
 
 const ACCOUNTS_KEY = ['payoutAccounts'];
@@ -45,7 +45,7 @@ export function useAddPayoutAccountMutation() {
   return useMutation({
     mutationFn: (body: Schemas['NewPayoutAccount']) =>
       unwrap(api.POST('/payout-accounts', { body })),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ACCOUNTS_KEY }),
+    onSuccess: () => refreshQueries(queryClient, { queryKey: ACCOUNTS_KEY }),
   });
 }
 
@@ -55,6 +55,6 @@ export function useRemovePayoutAccountMutation() {
   return useMutation({
     mutationFn: (id: string) =>
       unwrap(api.DELETE('/payout-accounts/{id}', { params: { path: { id } } })),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ACCOUNTS_KEY }),
+    onSuccess: () => refreshQueries(queryClient, { queryKey: ACCOUNTS_KEY }),
   });
 }
