@@ -6,6 +6,7 @@ import {
   type AppDriver,
   type ServerDriver,
 } from '../e2e/support/index.ts';
+import { findClippedText } from './findClippedText.ts';
 
 const OUTPUT_DIRECTORY =
   process.env.SCREENSHOT_DIRECTORY ?? 'build/screenshots';
@@ -89,6 +90,7 @@ export function defineScreens(
     test(`${feature} ${state}`, async ({ app, server, page }) => {
       await page.setViewportSize(sizes[0] ?? { width: 390, height: 844 });
       await setUpState({ app, server });
+      const defects: string[] = [];
       for (const variant of listVariants(sizes)) {
         const { width, height, colorScheme, language, textScale } = variant;
         await page.setViewportSize({ width, height });
@@ -105,10 +107,15 @@ export function defineScreens(
         await app.saveScreenshot(
           `${OUTPUT_DIRECTORY}/${feature}/${state}.${variant.name}.png`
         );
-        expect
-          .soft(await findSeriousViolations(page), variant.name)
-          .toEqual([]);
+        const variantDefects = [
+          ...(await findSeriousViolations(page)),
+          ...(await page.evaluate(findClippedText)),
+        ];
+        defects.push(
+          ...variantDefects.map((defect) => `${variant.name}: ${defect}`)
+        );
       }
+      expect(defects).toEqual([]);
     });
   }
 }
