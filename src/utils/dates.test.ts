@@ -11,18 +11,18 @@ const english = createDateFormatter('en');
 const filipino = createDateFormatter('fil');
 
 test('formats a date as the same calendar day', () => {
-  expect(english.formatDate('2027-03-15')).toBe('Mar 15, 2027');
+  expect(english.formatDate('2027-03-15')).toBe('Mar\u00a015, 2027');
 });
 
 test('formats an instant in Manila time', () => {
   expect(english.formatDateTime('2027-02-28T16:30:00Z')).toBe(
-    'Mar 1, 2027, 12:30 AM'
+    'Mar\u00a01, 2027, 12:30\u00a0AM'
   );
 });
 
 test('uses Filipino month names', () => {
   expect(filipino.formatShortDateTime('2027-01-10T06:05:00Z')).toBe(
-    'Ene 10, 2:05 PM'
+    'Ene\u00a010, 2:05\u00a0PM'
   );
 });
 

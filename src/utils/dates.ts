@@ -6,6 +6,10 @@ export type Instant = string | number;
 
 const MANILA_OFFSET_MINUTES = 480;
 
+// No-break spaces keep "May 10" and "9:12 AM" on one line each.
+const MONTH_DAY = 'MMM\u00a0D';
+const TIME = 'h:mm\u00a0A';
+
 function convertToManila(instant: Instant) {
   return moment.utc(instant).utcOffset(MANILA_OFFSET_MINUTES);
 }
@@ -49,24 +53,25 @@ export function createDateFormatter(language: string) {
 
   return {
     /** "May 10, 2027" */
-    formatDate: (date: string) => formatCalendarDate(date, 'MMM D, YYYY'),
+    formatDate: (date: string) =>
+      formatCalendarDate(date, `${MONTH_DAY}, YYYY`),
     /** "May 10" */
-    formatShortDate: (date: string) => formatCalendarDate(date, 'MMM D'),
+    formatShortDate: (date: string) => formatCalendarDate(date, MONTH_DAY),
     /** "June", also from `YYYY-MM` */
     formatMonth: (date: string) => formatCalendarDate(date, 'MMMM'),
     /** "June 2027", also from `YYYY-MM` */
     formatMonthYear: (date: string) => formatCalendarDate(date, 'MMMM YYYY'),
     /** "9:12 AM" */
-    formatTime: (instant: Instant) => formatInstant(instant, 'h:mm A'),
+    formatTime: (instant: Instant) => formatInstant(instant, TIME),
     /** "May 10, 2027" */
     formatInstantDate: (instant: Instant) =>
-      formatInstant(instant, 'MMM D, YYYY'),
+      formatInstant(instant, `${MONTH_DAY}, YYYY`),
     /** "May 10, 9:12 AM" */
     formatShortDateTime: (instant: Instant) =>
-      formatInstant(instant, 'MMM D, h:mm A'),
+      formatInstant(instant, `${MONTH_DAY}, ${TIME}`),
     /** "May 10, 2027, 9:12 AM" */
     formatDateTime: (instant: Instant) =>
-      formatInstant(instant, 'MMM D, YYYY, h:mm A'),
+      formatInstant(instant, `${MONTH_DAY}, YYYY, ${TIME}`),
   };
 }
 

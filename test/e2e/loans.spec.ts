@@ -52,7 +52,7 @@ test('acceptance 9: Flexi moves the due date by 10 days and refuses a second cha
 }) => {
   const { borrower, link, dueDate } = await createBorrowerWithLoan(server);
   const movedDate = new RegExp(
-    `^${dueDate.add(10, 'days').format('MMM D')}(, \\d{4})?$`
+    `^${dueDate.add(10, 'days').format('MMM\u00a0D')}(, \\d{4})?$`
   );
   await app.openSignedIn(borrower, { link });
   await app.getButton('Flexi').click();
