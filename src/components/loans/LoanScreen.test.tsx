@@ -1,4 +1,6 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import type { RefreshControlProps } from 'react-native';
 import { renderScreen } from '../../../test/render';
 import { createTestServer } from '../../../test/server';
 import { createLoan, LOAN_ID } from '../../../test/server/fixtures/loans';
@@ -12,6 +14,15 @@ function renderLoan(overrides?: Partial<Schemas['Loan']>) {
     createLoan(overrides)
   );
   return renderScreen(LoanScreen, { server, params });
+}
+
+/** The preset's RefreshControl mock drops its props, so they are read from the ScrollView. */
+function getRefreshProps(): RefreshControlProps {
+  const [scrollView] = screen.container.queryAll(
+    ({ type }) => type === 'RCTScrollView'
+  );
+  return (scrollView?.props.refreshControl as ReactElement<RefreshControlProps>)
+    .props;
 }
 
 test('shows when an installment was paid and its cashback', async () => {
@@ -84,4 +95,20 @@ test('disables Pay while offline', async () => {
   await screen.findByText('Refrigerator');
   await act(() => services.network.setConnected(false));
   expect(screen.getByRole('button', { name: 'Pay ₱974.00' })).toBeDisabled();
+});
+
+test('pull to refresh shows a spinner until the new balance arrives', async () => {
+  const { server } = await renderLoan();
+  await screen.findByText('Refrigerator');
+  const response = Promise.withResolvers<Schemas['Loan']>();
+  server.on('get', '/loans/{id}', () => response.promise);
+
+  await act(() => void getRefreshProps().onRefresh?.());
+  expect(getRefreshProps().refreshing).toBe(true);
+
+  response.resolve(createLoan({ amountDue: '474.00' }));
+  expect(
+    await screen.findByRole('button', { name: 'Pay ₱474.00' })
+  ).toBeVisible();
+  await waitFor(() => expect(getRefreshProps().refreshing).toBe(false));
 });
