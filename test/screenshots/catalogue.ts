@@ -68,7 +68,10 @@ async function growToContent(page: Page, { width, height }: Size) {
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
+  // By default every run sends and evaluates the whole of axe-core, twice.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  const axeSource = isAxeLoaded ? '/* axe-core is loaded */' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .options({ resultTypes: ['violations'] })
     // The default mode opens a second page on every run to merge iframes.
     .setLegacyMode()
