@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../hooks';
+import { hasErrorCode } from '../../services/api';
 import { ErrorState } from '../common';
 
 interface QueryContentProps<Data> {
@@ -19,6 +21,7 @@ export function QueryContent<Data>({
   skeleton,
   children,
 }: QueryContentProps<Data>) {
+  const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   if (query.data !== undefined) {
     return children(query.data);
@@ -28,6 +31,8 @@ export function QueryContent<Data>({
   }
   return (
     <ErrorState
+      title={t('common.loadFailed')}
+      isOffline={hasErrorCode(query.error, 'offline')}
       message={getErrorMessage(query.error)}
       onRetry={() => void query.refetch()}
     />

@@ -12,7 +12,7 @@ export const common: typeof english = {
   done: 'Tapos na',
   explainTerm: 'Ipapaliwanag ang ibig sabihin nito',
   gotIt: 'Okay',
-  loadFailed: 'Hindi namin ito ma-load',
+  loadFailed: 'Hindi ito ma-load',
   loading: 'Naglo-load',
   noMatches: 'Walang tugma. I-check ang spelling.',
   notNow: 'Huwag muna',

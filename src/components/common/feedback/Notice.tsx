@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import type { Tone } from '../../../theme';
+import { textVariants, type Tone } from '../../../theme';
 import { useDateFormatter, type Instant } from '../../../utils';
 import { Icon, type IconComponent } from '../artwork/Icon';
 import { Touchable } from '../buttons/Touchable';
@@ -54,7 +54,9 @@ export function Notice({
       $tone={color}
       role={isAlert ? 'alert' : undefined}
     >
-      <Icon icon={icon ?? defaultIcon} color={color} />
+      <IconSlot>
+        <Icon icon={icon ?? defaultIcon} color={color} />
+      </IconSlot>
       <Stack flex={1} gap={2}>
         {!!title && (
           <Text variant="label" color={color}>
@@ -103,6 +105,14 @@ export function OfflineBanner({ updatedAt }: OfflineBannerProps) {
     />
   );
 }
+
+/** Centres the icon on the first line at any text size. */
+const IconSlot = styled.View`
+  justify-content: center;
+  height: ${({ theme }) =>
+    textVariants.label.lineHeight *
+    Math.min(theme.totalTextScale, textVariants.label.maxScale)}px;
+`;
 
 const Container = styled.View<{ $tone: Tone }>`
   flex-direction: row;

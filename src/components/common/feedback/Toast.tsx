@@ -105,7 +105,8 @@ const Bubble = styled.View`
   flex-direction: row;
   align-items: center;
   gap: 10px;
-  max-width: 100%;
+  width: 100%;
+  max-width: ${({ theme }) => theme.sizes.contentMaxWidth}px;
   padding: 14px 18px;
   border-radius: ${({ theme }) => theme.radii.card}px;
   background-color: ${({ theme }) => theme.colors.surfaceSelected};
