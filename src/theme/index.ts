@@ -2,6 +2,7 @@ export { useTheme } from 'styled-components/native';
 export { artworkColors, getToneColorName } from './colors';
 export type { ColorName, Tone } from './colors';
 export {
+  createFooterTheme,
   createHeroTheme,
   createNavigationTheme,
   createSheetTheme,

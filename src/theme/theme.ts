@@ -11,6 +11,8 @@ import { fonts } from './typography';
 export type ColorScheme = 'dark' | 'light';
 
 const LARGE_TEXT_THRESHOLD = 1.3;
+const MAX_TEXT_SCALE = 2;
+const MAX_FOOTER_TEXT_SCALE = 1.5;
 
 const metrics = {
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, screen: 20 },
@@ -37,6 +39,7 @@ export function createTheme(
     heroGradient,
     fonts,
     textScale,
+    maxTextScale: MAX_TEXT_SCALE,
     totalTextScale: textScale * systemFontScale,
     /** Side-by-side layouts stack when this is true. */
     isLargeText: textScale * systemFontScale >= LARGE_TEXT_THRESHOLD,
@@ -50,12 +53,20 @@ export function createHeroTheme(theme: Theme): Theme {
   return { ...theme, colors: heroColors, tones: createTones(heroColors, true) };
 }
 
+/** Caps the text size, so that a pinned footer leaves room for the content above it. */
+export function createFooterTheme(theme: Theme): Theme {
+  return { ...theme, maxTextScale: MAX_FOOTER_TEXT_SCALE };
+}
+
 /** Recolours `theme` so that cards and fields stay visible inside a sheet. */
 export function createSheetTheme(theme: Theme): Theme {
-  const { colors, tones } = createTheme(theme.isDark ? 'dark' : 'light');
+  const { colors, tones, maxTextScale } = createTheme(
+    theme.isDark ? 'dark' : 'light'
+  );
   return {
     ...theme,
     tones,
+    maxTextScale,
     colors: { ...colors, surface: colors.surfaceInset },
   };
 }

@@ -11,7 +11,7 @@ import { Icon, type IconComponent } from '../artwork/Icon';
 import { Touchable } from '../buttons/Touchable';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Stack } from '../layout/Stack';
-import { Text } from '../text/Text';
+import { getMaxTextScale, Text } from '../text/Text';
 
 export const NOTICE_STYLES = {
   info: { icon: Info, color: 'accent' },
@@ -111,7 +111,7 @@ const IconSlot = styled.View`
   justify-content: center;
   height: ${({ theme }) =>
     textVariants.label.lineHeight *
-    Math.min(theme.totalTextScale, textVariants.label.maxScale)}px;
+    Math.min(theme.totalTextScale, getMaxTextScale(theme, 'label'))}px;
 `;
 
 const Container = styled.View<{ $tone: Tone }>`

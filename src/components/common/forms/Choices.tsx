@@ -132,7 +132,7 @@ const Segment = styled.View<{ $isSelected: boolean }>`
   flex-grow: 1;
   justify-content: center;
   min-height: 40px;
-  padding: 4px 8px;
+  padding: 4px 2px;
   border-radius: 9px;
   background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'surfaceSelected' : 'transparent']};
 `;

@@ -5,8 +5,8 @@ import {
   type TextInputInstance,
   type TextInputProps,
 } from 'react-native';
-import { textVariants, useTheme, type TextVariant } from '../../../theme';
-import { Text } from '../text/Text';
+import { useTheme, type TextVariant } from '../../../theme';
+import { getMaxTextScale, Text } from '../text/Text';
 import {
   Field,
   getControlStyle,
@@ -48,7 +48,7 @@ export function Input({
       <TextInput
         accessibilityLabel={label}
         keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={textVariants[variant].maxScale}
+        maxFontSizeMultiplier={getMaxTextScale(theme, variant)}
         placeholderTextColor={theme.colors.textSecondary}
         cursorColor={theme.colors.accent}
         {...inputProps}

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode, type Ref } from 'react';
+import { useContext, useMemo, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -8,7 +8,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../../theme';
+import { ThemeProvider } from 'styled-components/native';
+import { createFooterTheme, useTheme } from '../../../theme';
 import { useRefreshControl, type RefreshProps } from './useRefreshControl';
 import { SCROLL_TAB_INDEX } from './scrolling';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -40,7 +41,9 @@ export function Screen({
   isRefreshing,
   children,
 }: ScreenProps) {
-  const { colors, sizes, spacing } = useTheme();
+  const theme = useTheme();
+  const { colors, sizes, spacing } = theme;
+  const footerTheme = useMemo(() => createFooterTheme(theme), [theme]);
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = useRefreshControl({ onRefresh, isRefreshing });
@@ -105,7 +108,7 @@ export function Screen({
           <View style={[column, { flex: 1 }]}>{children}</View>
         )}
         {footer && (
-          <>
+          <ThemeProvider theme={footerTheme}>
             <Divider />
             <Stack
               gap={spacing.sm}
@@ -113,7 +116,7 @@ export function Screen({
             >
               {footer}
             </Stack>
-          </>
+          </ThemeProvider>
         )}
       </View>
     </KeyboardAvoidingView>

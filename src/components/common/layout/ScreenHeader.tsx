@@ -23,7 +23,15 @@ export function ScreenHeader({
   const { isLargeText } = useTheme();
   return (
     <Header>
-      <Row gap={0} style={{ flexGrow: 1, flexShrink: 1 }}>
+      {/* At large text, icons stay beside the title and only a wider `headerRight` wraps. */}
+      <Row
+        gap={0}
+        style={{
+          flexGrow: 1,
+          flexShrink: 1,
+          flexBasis: isLargeText ? '62%' : 'auto',
+        }}
+      >
         {onBack && (
           <BackSlot>
             <IconButton
@@ -37,7 +45,7 @@ export function ScreenHeader({
           <Text
             role="heading"
             variant={onBack ? 'heading' : 'title'}
-            numberOfLines={3}
+            numberOfLines={isLargeText ? 2 : 3}
           >
             {title}
           </Text>

@@ -22,13 +22,17 @@ export interface TextProps extends NativeTextProps {
   isStruck?: boolean;
 }
 
+export function getMaxTextScale(theme: Theme, variant: TextVariant): number {
+  return Math.min(theme.maxTextScale, textVariants[variant].maxScale);
+}
+
 export function getTextStyle(
   theme: Theme,
   variant: TextVariant,
   weight?: FontWeight
 ) {
   const spec = textVariants[variant];
-  const scale = Math.min(theme.textScale, spec.maxScale);
+  const scale = Math.min(theme.textScale, getMaxTextScale(theme, variant));
   return {
     color: theme.colors.text,
     fontFamily: theme.fonts[weight ?? spec.weight],
@@ -51,7 +55,7 @@ export function Text({
   const theme = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={textVariants[variant].maxScale}
+      maxFontSizeMultiplier={getMaxTextScale(theme, variant)}
       {...textProps}
       style={[
         getTextStyle(theme, variant, weight),
