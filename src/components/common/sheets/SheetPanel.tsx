@@ -25,6 +25,7 @@ export interface SheetPanelProps {
 }
 
 const DISMISS_DISTANCE = 80;
+const EXIT_DELAY_MS = 250;
 
 export function SheetPanel({
   title,
@@ -44,13 +45,16 @@ export function SheetPanel({
     activeOffsetY: 8,
     onUpdate: ({ translationY }) =>
       dragOffset.setValue(Math.max(0, translationY)),
-    onDeactivate: ({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) {
+    onDeactivate: ({ translationY, canceled }) => {
+      const isDismissed = !canceled && translationY > DISMISS_DISTANCE;
+      if (isDismissed) {
         onClose();
       }
       Animated.timing(dragOffset, {
         toValue: 0,
         duration: 200,
+        // A closing sheet slides out from where it was released.
+        delay: isDismissed ? EXIT_DELAY_MS : 0,
         useNativeDriver: HAS_NATIVE_DRIVER,
       }).start();
     },
