@@ -1,10 +1,15 @@
-import { createZeroInterestLoan } from '../e2e/support/loans.ts';
+import type { Schemas } from '../../src/types';
+import {
+  createCashLoan,
+  createZeroInterestLoan,
+} from '../e2e/support/loans.ts';
 import type { AppDriver, ServerDriver } from '../e2e/support/index.ts';
 import { defineScreens } from './catalogue.ts';
 import {
   defineLoginState,
   defineQueryStates,
   openAsLogin,
+  refuseRequests,
 } from './loanStates.ts';
 
 const PATH = 'loans/:loanId/flexi';
@@ -28,6 +33,39 @@ defineScreens('flexi', {
   'extend': async (context) => {
     await openAsLogin(context, 'Due', PATH);
     await context.app.getText('Lower my payment').click();
+  },
+  'extend-largest-loan': async ({ app, server }) => {
+    const borrower = await server.createApprovedBorrower({
+      creditLimit: '150000.00',
+    });
+    const loanId = await createCashLoan(server, borrower, '150000.00');
+    await app.openSignedIn(borrower, { link: `gaan://loans/${loanId}/flexi` });
+    await app.getText('Lower my payment').click();
+  },
+  'no-option': async (context) => {
+    await context.app.page.route(/\/loans\/[^/]+\/flexi$/, async (route) => {
+      const response = await route.fetch();
+      const preview = (await response.json()) as Schemas['FlexiPreview'];
+      const options = preview.options.filter(
+        ({ kind }) => kind === 'move_date'
+      );
+      await route.fulfill({ response, json: { ...preview, options } });
+    });
+    await openAsLogin(context, 'Due', PATH);
+    await context.app.getText('Lower my payment').click();
+    await context.app.getText('Not for this loan').waitFor();
+  },
+  'slow': async (context) => {
+    const { app, server } = context;
+    await app.page.route(`${server.apiUrl}/flexi`, () => undefined);
+    await openAsLogin(context, 'Due', PATH);
+    await app.getButton('Confirm new plan').click();
+  },
+  'refused': async (context) => {
+    await refuseRequests(context, '/flexi', 'flexi_loan_changed');
+    await openAsLogin(context, 'Due', PATH);
+    await context.app.getButton('Confirm new plan').click();
+    await context.app.getText(/^Your loan changed/).waitFor();
   },
   'done': confirmMove,
   'used-recently': async (context) => {

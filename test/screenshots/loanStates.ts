@@ -23,6 +23,21 @@ export async function openAsLogin(
   });
 }
 
+/** Answers every request to `apiPath` with the refusal `code`. */
+export async function refuseRequests(
+  { app, server }: Context,
+  apiPath: string,
+  code: Schemas['ErrorCode']
+) {
+  await app.page.route(`${server.apiUrl}${apiPath}`, (route) =>
+    route.fulfill({
+      status: 422,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { code, status: 422, fieldErrors: [] },
+    })
+  );
+}
+
 /** The loading, error and offline states of the screen at `path`, which fetches `apiPath`. */
 export function defineQueryStates(
   name: string,

@@ -64,6 +64,11 @@ defineScreens('loans', {
     await context.app.getText('Closed').click();
     await context.app.getText('Paid off').waitFor();
   },
+  'list-closed-empty': async (context) => {
+    await openAsLogin(context, 'Approved', 'loans');
+    await context.app.getText('Closed').click();
+    await context.app.getText('No closed loans yet').waitFor();
+  },
   'loan-due': defineLoginState('Due', LOAN, 'Left to pay'),
   'loan-savings': defineLoginState('Paying', LOAN, /^Pay off and save/),
   'loan-overdue': defineLoginState('Overdue', LOAN, /to catch up$/),
@@ -71,6 +76,12 @@ defineScreens('loans', {
   'loan-payments': async (context) => {
     await openAsLogin(context, 'Due', LOAN);
     await context.app.getText('Payments').click();
+  },
+  'loan-long-name-no-payments': async (context) => {
+    await openListWithEveryProduct(context);
+    await context.app.getButton(/^Two-door/).click();
+    await context.app.getText('Payments').click();
+    await context.app.getText('No payments yet').waitFor();
   },
   'loan-bill': async (context) => {
     await openListWithEveryProduct(context);

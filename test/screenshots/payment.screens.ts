@@ -6,6 +6,7 @@ import {
   startPayment,
 } from '../e2e/support/loans.ts';
 import { defineScreens } from './catalogue.ts';
+import { refuseRequests } from './loanStates.ts';
 
 interface Context {
   app: AppDriver;
@@ -76,13 +77,13 @@ defineScreens('payment', {
     await context.app.getText('All remaining installments').waitFor();
   },
   'pay-other': async (context) => {
-    await openLargeLoan(context, 'Other amount');
+    await openLargeLoan(context, 'Other');
     await context.app.getField('Amount to pay').fill('30,000');
     await context.app.getText(/^Part of/).waitFor();
   },
   'pay-wallet-short': async (context) => {
     await openPay(context);
-    await context.app.page.getByRole('radio', { name: 'Other amount' }).click();
+    await context.app.page.getByRole('radio', { name: 'Other' }).click();
     await context.app.getField('Amount to pay').fill('2500');
     await context.app.getText(/^Part of/).waitFor();
   },
@@ -93,9 +94,7 @@ defineScreens('payment', {
   'pay-methods-no-match': async (context) => {
     await openPay(context);
     await context.app.getButton(/^E-wallet/).click();
-    await context.app.page
-      .getByPlaceholder('Search all ways to pay')
-      .fill('Cheque');
+    await context.app.page.getByPlaceholder('Find a way to pay').fill('Cheque');
   },
   'pay-with-pending': async (context) => {
     const { borrower, loanId, link } = await createLoan(context, '0.00');
@@ -106,6 +105,18 @@ defineScreens('payment', {
     });
     await context.app.openSignedIn(borrower, { link });
     await context.app.getText(/^Waiting for these/).waitFor();
+  },
+  'pay-slow': async (context) => {
+    const { app, server } = context;
+    await openPay(context);
+    await app.page.route(`${server.apiUrl}/payments`, () => undefined);
+    await app.getButton('Pay ₱974.00').click();
+  },
+  'pay-refused': async (context) => {
+    await openPay(context);
+    await refuseRequests(context, '/payments', 'payment_below_minimum');
+    await context.app.getButton('Pay ₱974.00').click();
+    await context.app.page.getByRole('alert').waitFor();
   },
   'pay-unconfirmed': async (context) => {
     const { app, server } = context;
@@ -135,6 +146,9 @@ defineScreens('payment', {
     await openPayment(context, 'qr_ph');
   },
   'counter': async (context) => {
+    await openPayment(context, 'cebuana_lhuillier');
+  },
+  'counter-not-received': async (context) => {
     await openPayment(context, 'cebuana_lhuillier');
     await context.app.getButton('I already paid').click();
     await context.app.getText(/hasn't reached us/).waitFor();

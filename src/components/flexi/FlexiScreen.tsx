@@ -8,7 +8,7 @@ import {
 import type { ScreenProps } from '../../navigation';
 import { ApiError } from '../../services/api';
 import type { Schemas } from '../../types';
-import { formatPeso, useDateFormatter } from '../../utils';
+import { useDateFormatter } from '../../utils';
 import {
   Button,
   EmptyState,
@@ -29,7 +29,7 @@ import { useFlexiSelection } from './hooks/useFlexiSelection';
 export function FlexiScreen({ navigation, route }: ScreenProps<'Flexi'>) {
   const { t } = useTranslation();
   const { loanId } = route.params;
-  const { formatDate } = useDateFormatter();
+  const { formatShortDate } = useDateFormatter();
   const getErrorMessage = useErrorMessage();
   const getRefusalMessage = useRefusalMessage();
   const offlineReason = useOfflineReason();
@@ -83,9 +83,9 @@ export function FlexiScreen({ navigation, route }: ScreenProps<'Flexi'>) {
         <ResultView
           status="success"
           title={t('flexi.done.title')}
+          amount={amountDue}
           message={t('flexi.done.message', {
-            amount: formatPeso(amountDue),
-            date: formatDate(nextDueDate ?? businessDate),
+            date: formatShortDate(nextDueDate ?? businessDate),
           })}
         />
       </Screen>
@@ -108,7 +108,7 @@ export function FlexiScreen({ navigation, route }: ScreenProps<'Flexi'>) {
             ) : (
               <Text variant="caption" color="textSecondary" align="center">
                 {t('flexi.nextAvailable', {
-                  date: formatDate(preview.nextAvailableDate),
+                  date: formatShortDate(preview.nextAvailableDate),
                 })}
               </Text>
             )}

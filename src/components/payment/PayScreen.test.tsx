@@ -44,7 +44,7 @@ async function pressControl(role: 'button' | 'radio', name: string | RegExp) {
 }
 
 async function enterOtherAmount(text: string) {
-  await userEvent.press(await screen.findByText('Other amount'));
+  await userEvent.press(await screen.findByText('Other'));
   await userEvent.paste(screen.getByPlaceholderText('0.00'), text);
 }
 

@@ -31,10 +31,8 @@ export function PayScreen({ navigation, route }: ScreenProps<'Pay'>) {
           walletBalance: wallet.data.balance,
         }}
         initialMode={route.params.isPayoff ? 'payoff' : 'due'}
-        screenProps={{
-          ...screenProps,
-          subheader: !isOnline && <OfflineNotice query={loan} />,
-        }}
+        offlineNotice={<OfflineNotice query={loan} />}
+        screenProps={screenProps}
       />
     );
   }

@@ -85,6 +85,21 @@ test('"I already paid" says not to pay again when nothing has arrived', async ()
   ).toBeOnTheScreen();
 });
 
+test('"I already paid" gives the cause when the check fails', async () => {
+  await renderPayment(
+    undefined,
+    createTestServer().refuse(
+      'post',
+      '/payments/{id}/refresh',
+      'payment_check_failed'
+    )
+  );
+  await pressButton('I already paid');
+  expect(
+    await screen.findByText(en.errors.payment_check_failed)
+  ).toBeOnTheScreen();
+});
+
 test('an expired payment says not to pay again', async () => {
   await renderPayment(
     createPendingPayment({ status: 'failed', failureReason: 'expired' })
@@ -109,6 +124,14 @@ test('offers the certificate after the payment that closed the loan', async () =
   await pressButton('View certificate');
   expect(navigations).toMatchObject([
     { name: 'Certificate', params: { loanId: 'loan-1' } },
+  ]);
+});
+
+test('a receipt opens its loan', async () => {
+  const { navigations } = await renderPayment(createSucceededPayment());
+  await pressButton(/See my loan/);
+  expect(navigations).toMatchObject([
+    { name: 'Loan', params: { loanId: 'loan-1' } },
   ]);
 });
 

@@ -37,7 +37,7 @@ export const flexi = {
   },
   done: {
     title: 'Your new plan is set',
-    message: 'Your next payment is {{amount}}, due {{date}}.',
+    message: 'Next payment, due {{date}}',
     seeSchedule: 'See my schedule',
   },
   history: {

@@ -2,13 +2,14 @@ export const payment = {
   title: 'Payment',
   autoPay: 'Auto-pay',
   askInChat: 'Ask about this payment',
+  seeLoan: 'See my loan',
   pay: {
     title: 'Pay',
     submit: 'Pay {{amount}}',
     amountLabel: 'Amount to pay',
     dueOn: '{{title}} · due {{date}}',
     overdueSince: '{{title}} · was due {{date}}',
-    modes: { due: 'Amount due', payoff: 'Pay off', other: 'Other amount' },
+    modes: { due: 'Amount due', payoff: 'Pay off', other: 'Other' },
     cashbackHint: 'Pay by {{date}} and get {{amount}} back',
     previewFailed: "We can't show where your money goes",
     outcomeUnknown:
@@ -52,7 +53,7 @@ export const payment = {
   methods: {
     title: 'Ways to pay',
     choose: 'Choose a way to pay',
-    search: 'Search all ways to pay',
+    search: 'Find a way to pay',
     noMatchTitle: 'No match',
     noMatchMessage:
       'Check the spelling, or use QR Ph. It works with any bank or e-wallet app.',
@@ -118,8 +119,9 @@ export const payment = {
   },
   alreadyPaid: {
     action: 'I already paid',
-    notReceived:
-      "It hasn't reached us yet. Don't pay again: it will count from the time you paid.",
+    notReceivedTitle: "It hasn't reached us yet",
+    notReceived: "Don't pay again. It will count from the time you paid.",
+    checkFailedTitle: "We can't check right now",
   },
   failure: {
     expired: {

@@ -3,7 +3,7 @@ import type { loans as english } from '../en/loans';
 export const loans: typeof english = {
   pay: 'Bayaran ang {{amount}}',
   leftToPay: 'Natitirang babayaran',
-  totalPaid: 'Kabuuang naibayad',
+  totalPaid: 'Total na naibayad',
   paidCount: '{{paidCount}} sa {{termMonths}} ang bayad na',
   availableAgain: '{{reason}}. Puwede na simula {{date}}.',
   names: {
@@ -15,15 +15,15 @@ export const loans: typeof english = {
     today: 'Due ngayon',
     tomorrow: 'Due bukas',
     inDays: '{{dayCount}} araw pa',
-    overdue_one: '{{count}} araw nang late',
-    overdue_other: '{{count}} araw nang late',
+    overdue_one: '{{count}} araw overdue',
+    overdue_other: '{{count}} araw overdue',
   },
   stages: {
     awaitingHandover: 'Kukunin pa',
     sending: 'Ipinapadala',
     openBill: 'Open pa',
     closed: 'Bayad na',
-    cancelled: 'Cancelled',
+    cancelled: 'Na-cancel',
   },
   list: {
     active: 'Active',
@@ -62,7 +62,7 @@ export const loans: typeof english = {
     },
     sending: {
       title: 'Papunta na ang cash mo',
-      message: 'Magsisimula lang ang bayad kapag naipadala na ito.',
+      message: 'Magsisimula lang ang hulog kapag naipadala na ito.',
     },
     openBill: {
       title: 'Open pa ang bill na ito',
@@ -79,18 +79,18 @@ export const loans: typeof english = {
       message: 'Wala ka nang utang sa loan na ito. Ang galing!',
     },
     cancelled: {
-      title: 'Cancelled na ang loan na ito',
+      title: 'Na-cancel ang loan na ito',
       message: 'Wala kang babayaran dito, at hindi na ito bawas sa limit mo.',
     },
   },
   payoff: {
-    title: 'Bayaran na lahat',
-    titleWithSavings: 'Bayaran lahat, tipid ng {{savings}}',
+    title: 'Bayaran lahat',
+    titleWithSavings: 'Bayaran lahat at makatipid ng {{savings}}',
     today: '{{amount}} ngayon, walang penalty',
     coolingOff: '{{amount}} ngayon. Hanggang {{date}} lang ang presyong ito.',
   },
   installment: {
-    paidOn: 'Bayad noong {{date}}',
+    paidOn: 'Binayaran {{date}}',
     cashback: '{{amount}} cashback',
     partPaid: '{{amount}} ang naibayad na',
   },
@@ -109,9 +109,9 @@ export const loans: typeof english = {
   },
   certificate: {
     title: 'Certificate',
-    heading: 'Certificate of full payment',
+    heading: 'Patunay na fully paid',
     statement:
-      'Pinatutunayan ng {{lenderName}} na nabayaran na ni {{borrowerName}} nang buo ang loan na ito at wala na siyang utang dito.',
+      'Patunay ito mula sa {{lenderName}} na fully paid na si {{borrowerName}} at wala na siyang utang sa loan na ito.',
     loan: 'Loan',
     paidOffDate: 'Natapos noong',
     number: 'Loan number: {{loanId}}',

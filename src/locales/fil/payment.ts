@@ -4,21 +4,22 @@ export const payment: typeof english = {
   title: 'Bayad',
   autoPay: 'Auto-pay',
   askInChat: 'Magtanong tungkol sa bayad na ito',
+  seeLoan: 'Tingnan ang loan',
   pay: {
     title: 'Magbayad',
     submit: 'Bayaran ang {{amount}}',
-    amountLabel: 'Halagang babayaran',
+    amountLabel: 'Magkano ang ibabayad?',
     dueOn: '{{title}} · due sa {{date}}',
     overdueSince: '{{title}} · due noong {{date}}',
     modes: {
-      due: 'Halagang due',
-      payoff: 'Bayaran lahat',
+      due: 'Hulog',
+      payoff: 'Lahat',
       other: 'Ibang halaga',
     },
     cashbackHint: 'Magbayad hanggang {{date}} at may {{amount}} kang cashback',
-    previewFailed: 'Hindi namin maipakita kung saan mapupunta ang bayad',
+    previewFailed: 'Hindi ma-load kung saan mapupunta ang bayad',
     outcomeUnknown:
-      'Hindi namin makumpirma ang bayad. Ligtas pindutin ulit ang Bayaran: hindi ito madodoble.',
+      'Hindi pa ma-confirm ang bayad. Pindutin lang ulit ang Bayaran. Hindi ito madodoble.',
     ended: {
       title: 'Wala nang babayaran',
       message: 'Wala ka nang utang sa loan na ito.',
@@ -30,19 +31,18 @@ export const payment: typeof english = {
   },
   payoff: {
     savings: 'Makakatipid ka ng {{savings}}',
-    closesLoan: 'Mababayaran nito ang lahat ng natitira',
-    noPenalty: 'Walang penalty sa maagang pagbabayad.',
+    closesLoan: 'Fully paid ka na pagkatapos nito',
+    noPenalty: 'Walang penalty kahit maaga kang magbayad.',
     coolingOff:
-      'Hanggang {{date}} lang ang cooling-off na presyong ito. Wala itong cashback o streak.',
-    partSavesNothing:
-      'Walang matitipid na interes kung bahagi lang ang ia-advance.',
+      'Hanggang {{date}} lang ang cooling-off price na ito. Wala itong cashback o streak.',
+    partSavesNothing: 'Walang bawas sa interes kung partial lang ang advance.',
     offer: 'Bayaran ang buong {{amount}} ngayon para makatipid ng {{savings}}.',
   },
   groups: {
     wallet: 'Gaan wallet',
     ewallet: 'E-wallet',
     bank: 'Online banking',
-    counter: 'Sa counter',
+    counter: 'Over the counter',
     qr: 'QR Ph',
   },
   groupHints: {
@@ -52,20 +52,20 @@ export const payment: typeof english = {
     qr: 'I-scan sa kahit anong bank app',
   },
   postingTime: {
-    instant: 'Pasok agad',
-    minutes: 'Ilang minuto',
+    instant: 'Instant',
+    minutes: 'Minuto lang',
     three_banking_days: 'Hanggang 3 banking days',
   },
   methods: {
-    title: 'Mga paraan ng pagbabayad',
+    title: 'Paano magbayad',
     choose: 'Pumili kung paano magbabayad',
-    search: 'Maghanap ng paraan',
+    search: 'Maghanap',
     noMatchTitle: 'Walang nahanap',
     noMatchMessage:
       'I-check ang spelling, o gamitin ang QR Ph. Gumagana ito sa kahit anong bank o e-wallet app.',
     lastUsed: '{{name}} (huling ginamit)',
-    range: '{{min}} hanggang {{max}}',
-    from: 'Mula {{min}}',
+    range: '{{min}}–{{max}}',
+    from: '{{min}} pataas',
     upTo: 'Hanggang {{max}}',
     walletShort: 'Kulang ng {{amount}} ang wallet mo. Pumili ng ibang paraan.',
     belowMinimum: '{{amount}} pataas ang tinatanggap ng {{name}}.',
@@ -73,9 +73,9 @@ export const payment: typeof english = {
   },
   breakdown: {
     previewTitle: 'Saan mapupunta ang bayad',
-    receiptTitle: 'Saan ito napunta',
+    receiptTitle: 'Saan napunta ang bayad',
     installment: 'Hulog sa {{date}}',
-    partOfInstallment: 'Bahagi ng {{date}}',
+    partOfInstallment: 'Partial sa {{date}}',
     installments: '{{installmentCount}} hulog',
     remainingInstallments: 'Lahat ng natitirang hulog',
     excess: 'Sobra, nasa wallet mo',
@@ -92,9 +92,9 @@ export const payment: typeof english = {
     posting: {
       instant: 'Lalabas dito ang resibo mo pagkabayad mo.',
       minutes:
-        'Papasok ito sa loob ng ilang minuto, o kinabukasan sa ilang branch. Ang oras ng pagbayad mo ang susundin namin.',
+        'Papasok ito sa loob ng ilang minuto, o kinabukasan sa ilang branch. Ang petsa ng pagbayad mo ang susundin.',
       three_banking_days:
-        'Puwedeng umabot nang 3 banking days bago pumasok. Ang oras ng pagbayad mo ang susundin namin.',
+        'Puwedeng umabot nang 3 banking days bago pumasok. Ang petsa ng pagbayad mo ang susundin.',
     },
   },
   link: {
@@ -102,7 +102,7 @@ export const payment: typeof english = {
     openFailed: 'Hindi mabuksan ang {{name}}. Pakisubukan ulit.',
     steps: {
       first: 'Buksan ang {{name}} gamit ang button sa ibaba.',
-      second: 'Mag-log in at kumpirmahin ang {{amount}} para sa Gaan.',
+      second: 'Mag-log in at i-confirm ang {{amount}} para sa Gaan.',
       third: 'Bumalik dito para sa resibo mo.',
     },
   },
@@ -122,53 +122,54 @@ export const payment: typeof english = {
       first: 'I-save ang code na ito, o i-scan gamit ang ibang phone.',
       second:
         'Sa bank o e-wallet app mo, piliin ang Scan QR, tapos i-upload ito.',
-      third: 'Kumpirmahin ang {{amount}} para sa Gaan.',
+      third: 'I-confirm ang {{amount}} para sa Gaan.',
     },
   },
   alreadyPaid: {
     action: 'Nakabayad na ako',
+    notReceivedTitle: 'Hindi pa pumapasok',
     notReceived:
-      'Hindi pa ito dumarating sa amin. Huwag magbayad ulit: ang oras ng pagbayad mo ang susundin namin.',
+      'Huwag magbayad ulit. Pagpasok nito, ang petsa ng pagbayad mo ang susundin.',
+    checkFailedTitle: 'Hindi ma-check ngayon',
   },
   failure: {
     expired: {
       title: 'Nag-expire ang bayad na ito',
-      message: 'Walang dumating mula sa {{name}} sa loob ng 24 oras.',
+      message: 'Walang pumasok mula sa {{name}} sa loob ng 24 oras.',
     },
     declined: {
       title: 'Hindi natuloy ang bayad',
-      message: 'Hindi ito nakumpleto ng {{name}}.',
+      message: 'Hindi ito na-process ng {{name}}.',
     },
     adviceTitle: 'Nakabayad na? Huwag magbayad ulit.',
-    adviceMessage:
-      'Pagdating nito sa amin, ang oras ng pagbayad mo ang susundin namin.',
-    startAgain: 'Gumawa ng bagong bayad',
+    adviceMessage: 'Pagpasok nito, ang petsa ng pagbayad mo ang susundin.',
+    startAgain: 'Subukan ulit magbayad',
   },
   receipt: {
     title: 'Resibo',
     documentTitle: 'Resibo ng bayad sa Gaan',
     titles: {
-      paid: 'Natanggap ang bayad',
+      paid: 'Pasok na ang bayad',
       closed: 'Bayad na lahat!',
       cashIn: 'Pumasok ang cash-in',
     },
     amount: 'Halagang ibinayad',
-    number: 'Resibo no.',
+    number: 'Receipt no.',
     paidAt: 'Petsa',
-    method: 'Ginamit',
+    method: 'Binayaran sa',
     providerRef: 'Reference ng payment partner',
     amountDiffers:
-      '{{amount}} ang orihinal na halaga nito. Ipinasok namin ang eksaktong dumating.',
+      '{{amount}} ang inilagay mo, pero iba ang pumasok. Ang pumasok ang binilang namin.',
     share: 'I-share ang resibo',
     viewCertificate: 'Tingnan ang certificate',
   },
   list: {
-    pendingTitle: 'Hinihintay pa ang mga ito. Kung nakabayad na, huwag ulitin.',
+    pendingTitle: 'Pending pa. Kung nakabayad na, huwag ulitin.',
     pending: 'Hanggang {{time}}',
     paid: 'Binayaran {{date}}',
     expired: 'Nag-expire · {{date}}',
     declined: 'Hindi natuloy · {{date}}',
-    showMore: 'Ipakita pa',
+    showMore: 'Tingnan ang iba pa',
     emptyTitle: 'Wala pang bayad',
     emptyMessage: 'Lalabas dito ang bawat bayad at ang resibo nito.',
   },

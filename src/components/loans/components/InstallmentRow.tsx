@@ -51,7 +51,7 @@ export function InstallmentRow({
       isCompact
       leading={<StatusIcon status={status === 'paid' ? 'done' : status} />}
       title={isThisYear ? formatShortDate(dueDate) : formatDate(dueDate)}
-      subtitle={listDetails().filter(Boolean).join(' · ')}
+      subtitle={listDetails().filter(Boolean).join('\u00a0· ')}
       subtitleColor={SUBTITLE_COLORS[status]}
       value={formatPeso(
         paidAt ? installment.amountDue : installment.amountUnpaid

@@ -72,20 +72,23 @@ function RepaymentActions({ loan }: LoanFooterProps) {
   return (
     <>
       {!!disabledReason && (
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text
+          variant="caption"
+          color={offlineReason ? 'warning' : 'textSecondary'}
+          align="center"
+        >
           {disabledReason}
         </Text>
       )}
       <Row stacksOnLargeText>
         <Button
-          flex={1}
           variant="secondary"
           label={t('flexi.title')}
           isDisabled={!!disabledReason}
           onPress={() => navigation.navigate('Flexi', params)}
         />
         <Button
-          flex={2}
+          flex={1}
           label={t('loans.pay', { amount: formatPeso(loan.amountDue) })}
           isDisabled={!!offlineReason}
           onPress={() => navigation.navigate('Pay', params)}

@@ -58,7 +58,7 @@ export function LoanSummary({ loan }: LoanSummaryProps) {
               color="textSecondary"
               style={{ flexShrink: 1 }}
             >
-              {loan.storeName ? `${loan.storeName} · ${rateLabel}` : rateLabel}
+              {loan.storeName ?? rateLabel}
             </Text>
           </Row>
         </Stack>

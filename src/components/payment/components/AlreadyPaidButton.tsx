@@ -1,6 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage, useOfflineReason } from '../../../hooks';
-import { Button, Notice, type ButtonProps } from '../../common';
+import { Button, Sheet, type ButtonProps } from '../../common';
 import { useRefreshPaymentMutation } from '../hooks/usePaymentQueries';
 
 interface AlreadyPaidButtonProps {
@@ -8,6 +9,7 @@ interface AlreadyPaidButtonProps {
   variant: ButtonProps['variant'];
 }
 
+/** Checks the payment now. A sheet reports every result except a receipt. */
 export function AlreadyPaidButton({
   paymentId,
   variant,
@@ -15,20 +17,36 @@ export function AlreadyPaidButton({
   const { t } = useTranslation();
   const offlineReason = useOfflineReason();
   const getErrorMessage = useErrorMessage();
-  const { mutate, data, error, isPending } =
-    useRefreshPaymentMutation(paymentId);
+  const { mutate, error, isPending } = useRefreshPaymentMutation(paymentId);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const handleCheck = () =>
+    mutate(undefined, {
+      onSettled: (payment) => setIsSheetVisible(!payment?.receipt),
+    });
+  const handleClose = () => setIsSheetVisible(false);
+
   return (
     <>
-      {error && <Notice tone="warning" message={getErrorMessage(error)} />}
-      {data && !data.receipt && (
-        <Notice message={t('payment.alreadyPaid.notReceived')} />
-      )}
       <Button
         variant={variant}
         label={t('payment.alreadyPaid.action')}
         disabledReason={offlineReason}
         isLoading={isPending}
-        onPress={() => mutate()}
+        onPress={handleCheck}
+      />
+      <Sheet
+        isVisible={isSheetVisible}
+        title={t(
+          error
+            ? 'payment.alreadyPaid.checkFailedTitle'
+            : 'payment.alreadyPaid.notReceivedTitle'
+        )}
+        message={
+          error ? getErrorMessage(error) : t('payment.alreadyPaid.notReceived')
+        }
+        onClose={handleClose}
+        footer={<Button label={t('common.gotIt')} onPress={handleClose} />}
       />
     </>
   );

@@ -34,7 +34,7 @@ export function PayAmount({ loan, form }: PayAmountProps) {
           <AmountField
             autoFocus
             label={t('payment.pay.amountLabel')}
-            error={form.inputError ?? form.limitError}
+            error={form.inputError}
             {...form.fieldProps}
           />
         ) : (

@@ -1,5 +1,6 @@
 import Decimal from 'decimal.js';
-import type { ComponentProps } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../hooks';
 import { EmptyState, Screen } from '../../common';
@@ -14,15 +15,18 @@ import { PendingPayments } from './PendingPayments';
 interface PayContentProps {
   data: PayData;
   initialMode: AmountMode;
+  offlineNotice: ReactNode;
   screenProps: Omit<ComponentProps<typeof Screen>, 'children'>;
 }
 
 export function PayContent({
   data,
   initialMode,
+  offlineNotice,
   screenProps,
 }: PayContentProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const form = usePayForm(data, initialMode);
   const { loan, methods, walletBalance } = data;
@@ -37,8 +41,10 @@ export function PayContent({
           illustration={state === 'ended' ? 'paid' : 'pending'}
           title={t(`payment.pay.${state}.title`)}
           message={t(`payment.pay.${state}.message`)}
-          actionLabel={t('common.back')}
-          onAction={screenProps.onBack}
+          actionLabel={t('payment.seeLoan')}
+          onAction={() =>
+            navigation.dispatch(StackActions.popTo('Loan', { loanId: loan.id }))
+          }
         />
       </Screen>
     );
@@ -46,6 +52,7 @@ export function PayContent({
 
   return (
     <Screen {...screenProps} footer={<PayFooter form={form} />}>
+      {offlineNotice}
       <PayAmount loan={loan} form={form} />
       {!form.isUnconfirmed && <PayoffNote loan={loan} form={form} />}
       <PendingPayments loanId={loan.id} />

@@ -3,15 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../types';
 import { formatPeso, useDateFormatter } from '../../../utils';
-import {
-  Card,
-  FinanceTerm,
-  IconTile,
-  Notice,
-  Row,
-  Stack,
-  Text,
-} from '../../common';
+import { Card, FinanceTerm, Icon, Notice, Row, Text } from '../../common';
 import type { PayForm } from '../hooks/usePayForm';
 
 interface PayoffNoteProps {
@@ -41,34 +33,32 @@ export function PayoffNote({ loan, form }: PayoffNoteProps) {
     return null;
   }
   return (
-    <Card>
-      <Row align="flex-start">
-        <IconTile icon={Flag} tone="success" />
-        <Stack flex={1} gap={4} align="flex-start">
-          <Text weight="semibold" color="success">
-            {hasSavings
-              ? t('payment.payoff.savings', { savings })
-              : t('payment.payoff.closesLoan')}
-          </Text>
-          {loan.coolingOffLastDate && (
-            <Text variant="bodySmall">
-              {t('payment.payoff.coolingOff', {
-                date: formatShortDate(loan.coolingOffLastDate),
-              })}
-            </Text>
-          )}
-          <Text variant="bodySmall" color="textSecondary">
-            {hasSavings
-              ? t('payment.payoff.partSavesNothing')
-              : t('payment.payoff.noPenalty')}
-          </Text>
-          <FinanceTerm
-            term={loan.coolingOffLastDate ? 'coolingOff' : 'payoff'}
-            variant="bodySmall"
-            color="accent"
-          />
-        </Stack>
+    <Card gap={4} align="flex-start">
+      <Row gap={8} style={{ alignSelf: 'stretch' }}>
+        <Icon icon={Flag} color="success" />
+        <Text weight="semibold" color="success">
+          {hasSavings
+            ? t('payment.payoff.savings', { savings })
+            : t('payment.payoff.closesLoan')}
+        </Text>
       </Row>
+      {loan.coolingOffLastDate && (
+        <Text variant="bodySmall">
+          {t('payment.payoff.coolingOff', {
+            date: formatShortDate(loan.coolingOffLastDate),
+          })}
+        </Text>
+      )}
+      <Text variant="bodySmall" color="textSecondary">
+        {hasSavings
+          ? t('payment.payoff.partSavesNothing')
+          : t('payment.payoff.noPenalty')}
+      </Text>
+      <FinanceTerm
+        term={loan.coolingOffLastDate ? 'coolingOff' : 'payoff'}
+        variant="bodySmall"
+        color="accent"
+      />
     </Card>
   );
 }

@@ -47,22 +47,17 @@ export function PendingActions({ payment, qrCodeRef }: PendingActionsProps) {
       />
     );
   }
-  return (
-    <>
-      {methodGroup === 'qr' ? (
-        <Button
-          icon={Share}
-          label={t('payment.qr.share')}
-          onPress={handleShareQrCode}
-        />
-      ) : (
-        <Button
-          icon={ExternalLink}
-          label={t('payment.link.open', { name })}
-          onPress={() => handleOpenLink(instruction)}
-        />
-      )}
-      <AlreadyPaidButton paymentId={id} variant="secondary" />
-    </>
+  return methodGroup === 'qr' ? (
+    <Button
+      icon={Share}
+      label={t('payment.qr.share')}
+      onPress={handleShareQrCode}
+    />
+  ) : (
+    <Button
+      icon={ExternalLink}
+      label={t('payment.link.open', { name })}
+      onPress={() => handleOpenLink(instruction)}
+    />
   );
 }

@@ -14,6 +14,7 @@ import {
   Text,
   type QrCodeHandle,
 } from '../../common';
+import { AlreadyPaidButton } from './AlreadyPaidButton';
 import { StepList } from './StepList';
 
 interface PendingViewProps {
@@ -75,6 +76,10 @@ export function PendingView({ payment, qrCodeRef }: PendingViewProps) {
               t(`payment.${mode}.steps.${step}`, { name, amount })
             )}
           />
+          {/* At a counter, this is the main action and is in the footer. */}
+          {mode !== 'counter' && (
+            <AlreadyPaidButton paymentId={payment.id} variant="secondary" />
+          )}
           <Notice
             message={t(`payment.pending.posting.${payment.postingTime}`)}
           />

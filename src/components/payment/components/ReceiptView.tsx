@@ -1,10 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import Decimal from 'decimal.js';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { useSharing } from '../../../hooks';
 import type { Schemas } from '../../../types';
 import { formatPeso } from '../../../utils';
-import { Button, Notice, ResultView, SectionHeader } from '../../common';
+import {
+  Button,
+  ListCard,
+  ListRow,
+  Notice,
+  ResultView,
+  SectionHeader,
+} from '../../common';
 import {
   formatReceiptNumber,
   useReceiptRows,
@@ -31,9 +40,11 @@ export function ReceiptView({
   hasConfetti,
 }: ReceiptViewProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { shareDocument } = useSharing();
   const { buildBreakdownRows, buildReceiptRows } = useReceiptRows();
   const { amountPaid, breakdown, providerRef } = receipt;
+  const { loanId } = payment;
   const receiptRows = buildReceiptRows(payment, receipt);
   const breakdownRows = breakdown ? buildBreakdownRows(breakdown) : [];
   const loanOutcome = breakdown?.isLoanClosed ? 'closed' : 'paid';
@@ -58,7 +69,7 @@ export function ReceiptView({
       status="success"
       title={t(`payment.receipt.titles.${breakdown ? loanOutcome : 'cashIn'}`)}
       amount={amountPaid}
-      message={subject}
+      message={loanId ? undefined : subject}
       hasConfetti={hasConfetti}
     >
       {!new Decimal(amountPaid).eq(payment.amount) && (
@@ -67,6 +78,18 @@ export function ReceiptView({
             amount: formatPeso(payment.amount),
           })}
         />
+      )}
+      {loanId && (
+        <ListCard>
+          <ListRow
+            icon={ReceiptText}
+            title={subject ?? t('loans.detail.title')}
+            subtitle={t('payment.seeLoan')}
+            onPress={() =>
+              navigation.navigate('Loan', { loanId }, { pop: true })
+            }
+          />
+        </ListCard>
       )}
       <DetailCard rows={receiptRows} />
       {breakdown && (

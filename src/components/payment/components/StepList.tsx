@@ -21,8 +21,8 @@ export function StepList({ steps }: { steps: string[] }) {
 }
 
 const StepNumber = styled.View`
-  min-width: 26px;
-  padding: 3px 6px;
-  border-radius: 13px;
+  min-width: ${({ theme }) => 20 * Math.min(theme.totalTextScale, theme.maxTextScale) + 6}px;
+  padding: 3px 0;
+  border-radius: ${({ theme }) => theme.radii.pill}px;
   background-color: ${({ theme }) => theme.colors.surfaceRaised};
 `;

@@ -1,8 +1,8 @@
 import type { paymentErrors as english } from '../../en/errors/payment';
 
 export const paymentErrors: typeof english = {
-  payment_below_minimum: 'Mas mababa iyan sa tinatanggap ng paraang ito.',
-  payment_above_maximum: 'Mas mataas iyan sa tinatanggap ng paraang ito.',
+  payment_below_minimum: 'Kulang iyan sa minimum ng napili mong paraan.',
+  payment_above_maximum: 'Lampas iyan sa maximum ng napili mong paraan.',
   cash_in_from_wallet: 'Pumili ng ibang paraan para mag-cash in.',
   payment_check_limited:
     'Kaka-check lang namin. Lalabas dito ang bayad mo pagdating nito.',
