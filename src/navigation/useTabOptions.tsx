@@ -1,18 +1,41 @@
-import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import type { LucideIcon } from 'lucide-react-native';
+import type {
+  BottomTabBarButtonProps,
+  BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, Touchable, type IconComponent } from '../components/common';
 import { useTheme } from '../theme';
 
 const BAR_HEIGHT = 58;
 
+/**
+ * The default button has no pressed state on iOS, yet animates on every press.
+ * The omitted props are its own; in a browser, `href` would load a page.
+ */
+function renderTabButton({
+  ref,
+  href,
+  hoverEffect,
+  pressOpacity,
+  ...props
+}: BottomTabBarButtonProps) {
+  return <Touchable {...props} />;
+}
+
 export function describeTab(
   title: string,
-  Icon: LucideIcon
+  icon: IconComponent
 ): BottomTabNavigationOptions {
   return {
     title,
     tabBarAccessibilityLabel: title,
-    tabBarIcon: ({ color }) => <Icon color={color} size={24} />,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        icon={icon}
+        size={24}
+        color={focused ? 'accent' : 'textSecondary'}
+      />
+    ),
   };
 }
 
@@ -22,9 +45,13 @@ export function useTabOptions(): BottomTabNavigationOptions {
   const insets = useSafeAreaInsets();
   return {
     headerShown: false,
+    // The navigator toggles `pointerEvents` around each scene. A scene that
+    // inherits it is repainted in full on every switch.
+    sceneStyle: { pointerEvents: 'auto' },
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.textSecondary,
     tabBarAllowFontScaling: false,
+    tabBarButton: renderTabButton,
     tabBarHideOnKeyboard: true,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: {

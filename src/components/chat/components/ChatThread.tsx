@@ -10,12 +10,12 @@ import { EmptyState, SCROLL_TAB_INDEX } from '../../common';
 import { QueryContent } from '../../data';
 import { useMessageHistory } from '../hooks/useMessageHistory';
 import { useQueuedMessages } from '../hooks/useOutbox';
-import { useReadMark } from '../hooks/useReadMark';
 import { getThreadKey } from '../hooks/useThreadQueries';
 import type { ThreadId } from '../utils/createThreadClient';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { PhotoViewer } from './PhotoViewer';
+import { ReadMarker } from './ReadMarker';
 import { ThreadSkeleton } from './ThreadSkeleton';
 
 type AttachmentReference = Schemas['AttachmentReference'];
@@ -48,7 +48,6 @@ export function ChatThread({
   const [openPhotoPath, setOpenPhotoPath] = useState<string | null>(null);
   const { messages, latest } = history;
 
-  useReadMark(threadId, messages.at(-1)?.seq ?? 0);
   useLiveEvent('chat', ({ id }) => {
     if (threadId !== null && id === threadId) {
       void refreshQueries(queryClient, { queryKey: getThreadKey(threadId) });
@@ -105,6 +104,7 @@ export function ChatThread({
           onClearAttachment={onClearAttachment}
         />
       )}
+      <ReadMarker threadId={threadId} lastSeq={messages.at(-1)?.seq ?? 0} />
       <PhotoViewer
         path={openPhotoPath}
         label={t('chat.photo.label')}

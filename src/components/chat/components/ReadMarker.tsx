@@ -2,14 +2,22 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useIsOnline } from '../../../hooks';
+import { useChatStatusQuery, useThreadClient } from '../hooks/useThreadQueries';
 import type { ThreadId } from '../utils/createThreadClient';
-import { useChatStatusQuery, useThreadClient } from './useThreadQueries';
+
+interface ReadMarkerProps {
+  threadId: ThreadId;
+  lastSeq: number;
+}
 
 const subscribe = (onChange: () => void) => focusManager.subscribe(onChange);
 const getIsForeground = () => focusManager.isFocused();
 
-/** Marks the messages up to `lastSeq` as read while the thread is on screen. */
-export function useReadMark(threadId: ThreadId, lastSeq: number): void {
+/**
+ * Marks the messages up to `lastSeq` as read while the thread is on screen. It
+ * is a component so that a change of focus does not render the thread.
+ */
+export function ReadMarker({ threadId, lastSeq }: ReadMarkerProps) {
   const client = useThreadClient(threadId);
   const { data: status, refetch } = useChatStatusQuery(threadId);
   const isFocused = useIsFocused();
@@ -27,4 +35,6 @@ export function useReadMark(threadId: ThreadId, lastSeq: number): void {
       );
     }
   }, [client, lastSeq, refetch, shouldMark]);
+
+  return null;
 }
