@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefresh } from '../../hooks';
 import { useOpenTab, type TabScreenProps } from '../../navigation';
+import type { Schemas } from '../../types';
 import {
   EmptyState,
   List,
@@ -29,6 +30,16 @@ export function LoansScreen({ navigation }: TabScreenProps<'Loans'>) {
   const account = useAccountQuery();
   const refresh = useRefresh(loans, account);
   const nextPayment = status === 'active' ? account.data?.nextPayment : null;
+
+  const renderLoan = useCallback(
+    (loan: Schemas['Loan']) => (
+      <LoanCard
+        loan={loan}
+        onPress={() => navigation.navigate('Loan', { loanId: loan.id })}
+      />
+    ),
+    [navigation]
+  );
 
   const emptyState =
     status === 'active' ? (
@@ -67,12 +78,7 @@ export function LoansScreen({ navigation }: TabScreenProps<'Loans'>) {
       <List
         items={loans.data ?? []}
         getKey={(loan) => loan.id}
-        renderItem={(loan) => (
-          <LoanCard
-            loan={loan}
-            onPress={() => navigation.navigate('Loan', { loanId: loan.id })}
-          />
-        )}
+        renderItem={renderLoan}
         header={
           <>
             <OfflineNotice query={loans} />

@@ -1,8 +1,9 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedValue, useRefresh } from '../../hooks';
 import type { TabScreenProps } from '../../navigation';
+import type { Schemas } from '../../types';
 import {
   Button,
   ChipRow,
@@ -44,6 +45,16 @@ export function ShopScreen({ navigation }: TabScreenProps<'Shop'>) {
     setSearchText('');
     setCategory('all');
   };
+
+  const renderStore = useCallback(
+    (store: Schemas['StoreSummary']) => (
+      <StoreRow
+        store={store}
+        onPress={() => navigation.navigate('Store', { storeId: store.id })}
+      />
+    ),
+    [navigation]
+  );
 
   const emptyState = isFiltered ? (
     <EmptyState
@@ -89,12 +100,7 @@ export function ShopScreen({ navigation }: TabScreenProps<'Shop'>) {
         isGrouped
         items={stores.data ?? []}
         getKey={(store) => store.id}
-        renderItem={(store) => (
-          <StoreRow
-            store={store}
-            onPress={() => navigation.navigate('Store', { storeId: store.id })}
-          />
-        )}
+        renderItem={renderStore}
         onEndReached={stores.loadMore}
         isLoadingMore={stores.isFetchingNextPage}
         header={

@@ -1,9 +1,13 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { useTheme } from '../../../theme';
 import { Spinner } from '../feedback/Spinner';
-import { SCROLL_TAB_INDEX } from '../layout/scrolling';
+import { LIST_DRAW_DISTANCE, SCROLL_TAB_INDEX } from '../layout/scrolling';
 import { Stack } from '../layout/Stack';
 import {
   useRefreshControl,
@@ -20,6 +24,7 @@ interface ListProps<Item>
     > {
   items: readonly Item[];
   getKey: (item: Item) => string;
+  /** Every mounted row renders again when this function changes. */
   renderItem: (item: Item, index: number) => ReactElement;
   /** Joins the rows into one divided card. Otherwise they are spaced apart. */
   isGrouped?: boolean;
@@ -47,24 +52,25 @@ export function List<Item>({
 }: ListProps<Item>) {
   const { spacing } = useTheme();
   const refreshControl = useRefreshControl({ onRefresh, isRefreshing });
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<Item>) =>
+      isGrouped ? (
+        <ListCardItem isFirst={index === 0} isLast={index === items.length - 1}>
+          {renderItem(item, index)}
+        </ListCardItem>
+      ) : (
+        renderItem(item, index)
+      ),
+    [isGrouped, items, renderItem]
+  );
 
   return (
     <FlashList
       {...listProps}
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item, index }) =>
-        isGrouped ? (
-          <ListCardItem
-            isFirst={index === 0}
-            isLast={index === items.length - 1}
-          >
-            {renderItem(item, index)}
-          </ListCardItem>
-        ) : (
-          renderItem(item, index)
-        )
-      }
+      renderItem={renderRow}
+      drawDistance={LIST_DRAW_DISTANCE}
       ItemSeparatorComponent={isGrouped ? undefined : ItemGap}
       ListHeaderComponent={
         header ? (
