@@ -1,5 +1,5 @@
-import { useDeferredValue, type ReactElement } from 'react';
-import { Screen } from '../components/common';
+import type { ReactElement } from 'react';
+import { Deferred, Screen } from '../components/common';
 
 interface DeferredTabProps {
   title?: string;
@@ -8,12 +8,15 @@ interface DeferredTabProps {
 
 /** Paints a tab's title at once on its first visit, and mounts its screen next. */
 export function DeferredTab({ title, children }: DeferredTabProps) {
-  const isReady = useDeferredValue(true, false);
-  return isReady ? (
-    children
-  ) : (
-    <Screen title={title} isScrollable={false}>
-      {null}
-    </Screen>
+  return (
+    <Deferred
+      fallback={
+        <Screen title={title} isScrollable={false}>
+          {null}
+        </Screen>
+      }
+    >
+      {children}
+    </Deferred>
   );
 }

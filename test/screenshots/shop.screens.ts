@@ -14,8 +14,8 @@ defineScreens('shop', {
     await app.getText('Amihan Cooling').waitFor();
   },
   'stores-loading': async ({ app, server }) => {
-    await openHome(app, server);
     await app.page.route('**/stores?*', () => undefined);
+    await openHome(app, server);
     await app.openTab('Shop');
   },
   'stores-no-match': async ({ app, server }) => {
@@ -25,6 +25,7 @@ defineScreens('shop', {
     await app.getText('No store matches').waitFor();
   },
   'stores-offline': async ({ app, server }) => {
+    await app.page.route('**/stores?*', (route) => route.abort());
     await openHome(app, server);
     await app.setDevice({ network: 'airplane' });
     await app.openTab('Shop');

@@ -34,6 +34,7 @@ export * from './hooks/useAnnouncement';
 export * from './hooks/useCountdown';
 export * from './hooks/useReducedMotion';
 export * from './layout/Card';
+export * from './layout/Deferred';
 export * from './layout/Screen';
 export * from './layout/scrolling';
 export { Divider, Row, Stack } from './layout/Stack';

@@ -6,6 +6,7 @@ import type { TabScreenProps } from '../../navigation';
 import { invalidateTopic } from '../../services/api';
 import {
   Avatar,
+  Deferred,
   IconButton,
   Row,
   Screen,
@@ -15,19 +16,14 @@ import {
   Touchable,
 } from '../common';
 import { OfflineNotice, QueryContent } from '../data';
-import { useLoansQuery } from '../loans';
-import { useWalletEntriesQuery, useWalletQuery } from '../wallet';
 import { HomeContent } from './components/HomeContent';
+import { QueryPreloader } from './components/QueryPreloader';
 import { useAccountQuery } from './hooks/useAccountQuery';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const account = useAccountQuery();
-  // Keeps the loans and the wallet readable offline, even if they were never opened.
-  useLoansQuery('active');
-  useWalletQuery();
-  useWalletEntriesQuery();
   const refresh = useRefresh({
     refetch: () => invalidateTopic(queryClient, 'account'),
   });
@@ -77,6 +73,9 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
       >
         {(data) => <HomeContent account={data} />}
       </QueryContent>
+      <Deferred>
+        <QueryPreloader />
+      </Deferred>
     </Screen>
   );
 }

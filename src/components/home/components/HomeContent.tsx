@@ -10,7 +10,14 @@ import { useIsOnline } from '../../../hooks';
 import { useOpenTab } from '../../../navigation';
 import type { Schemas } from '../../../types';
 import { formatPeso } from '../../../utils';
-import { ActionTile, ListCard, ListRow, StatTile, TileRow } from '../../common';
+import {
+  ActionTile,
+  Deferred,
+  ListCard,
+  ListRow,
+  StatTile,
+  TileRow,
+} from '../../common';
 import { ReminderPermissionCard } from '../../inbox';
 import { OfferList } from '../../shop';
 import { BorrowingBlockNotice } from './BorrowingBlockNotice';
@@ -72,16 +79,18 @@ export function HomeContent({ account }: HomeContentProps) {
           onPress={() => navigation.navigate('Rewards')}
         />
       </TileRow>
-      {account.nextPayment && <ReminderPermissionCard />}
-      <OfferList />
-      <ListCard>
-        <ListRow
-          icon={CreditCard}
-          title={t('home.creditLine.title')}
-          subtitle={t('home.creditLine.hint')}
-          onPress={() => navigation.navigate('CreditLine')}
-        />
-      </ListCard>
+      <Deferred>
+        {account.nextPayment && <ReminderPermissionCard />}
+        <OfferList />
+        <ListCard>
+          <ListRow
+            icon={CreditCard}
+            title={t('home.creditLine.title')}
+            subtitle={t('home.creditLine.hint')}
+            onPress={() => navigation.navigate('CreditLine')}
+          />
+        </ListCard>
+      </Deferred>
     </>
   );
 }
