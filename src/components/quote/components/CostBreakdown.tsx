@@ -1,4 +1,5 @@
 import Decimal from 'decimal.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../types';
@@ -10,7 +11,10 @@ interface CostBreakdownProps {
   isCash: boolean;
 }
 
-export function CostBreakdown({ pricing, isCash }: CostBreakdownProps) {
+export const CostBreakdown = memo(function CostBreakdown({
+  pricing,
+  isCash,
+}: CostBreakdownProps) {
   const { t } = useTranslation();
   const received = isCash ? pricing.netProceeds : pricing.principal;
   const isPaidAtStore = new Decimal(pricing.dueAtStore).gt(0);
@@ -75,4 +79,4 @@ export function CostBreakdown({ pricing, isCash }: CostBreakdownProps) {
       />
     </ListCard>
   );
-}
+});

@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../types';
 import { formatPeso, useDateFormatter } from '../../../utils';
@@ -18,7 +18,10 @@ interface ScheduleCardProps {
   dueDates: string[];
 }
 
-export function ScheduleCard({ pricing, dueDates }: ScheduleCardProps) {
+export const ScheduleCard = memo(function ScheduleCard({
+  pricing,
+  dueDates,
+}: ScheduleCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const [isOpen, setIsOpen] = useState(false);
@@ -52,7 +55,7 @@ export function ScheduleCard({ pricing, dueDates }: ScheduleCardProps) {
       </Sheet>
     </>
   );
-}
+});
 
 /** A component of its own, so that a closed sheet formats no rows. */
 function ScheduleRows({ pricing, dueDates }: ScheduleCardProps) {

@@ -1,8 +1,9 @@
-import { startTransition, useOptimistic } from 'react';
+import { memo, startTransition, useCallback, useOptimistic } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../types';
 import { formatPeso } from '../../../utils';
 import { Amount, Card, Slider, Text } from '../../common';
+import { findTerm } from '../utils/terms';
 
 interface TermCardProps {
   /** The terms on offer, shortest first. */
@@ -12,18 +13,33 @@ interface TermCardProps {
 }
 
 export function TermCard({ terms, selected, onChange }: TermCardProps) {
-  const { t } = useTranslation();
   const [pricing, showPricing] = useOptimistic(selected);
-  const formatMonths = (count?: number) => t('quote.months', { count });
-  const months = formatMonths(pricing.termMonths);
 
   // This card follows the finger; the rest of the plan renders after it.
+  const handleChange = useCallback(
+    (termMonths: number) =>
+      startTransition(() => {
+        showPricing((shown) => findTerm(terms, termMonths) ?? shown);
+        onChange(termMonths);
+      }),
+    [onChange, showPricing, terms]
+  );
+
+  return (
+    <TermCardContent terms={terms} selected={pricing} onChange={handleChange} />
+  );
+}
+
+const TermCardContent = memo(function TermCardContent({
+  terms,
+  selected: pricing,
+  onChange,
+}: TermCardProps) {
+  const { t } = useTranslation();
+  const formatMonths = (count?: number) => t('quote.months', { count });
+  const months = formatMonths(pricing.termMonths);
   const handleChange = (index: number) =>
-    startTransition(() => {
-      const next = terms[index] ?? selected;
-      showPricing(next);
-      onChange(next.termMonths);
-    });
+    onChange((terms[index] ?? pricing).termMonths);
 
   return (
     <Card gap={0}>
@@ -55,4 +71,4 @@ export function TermCard({ terms, selected, onChange }: TermCardProps) {
       )}
     </Card>
   );
-}
+});
