@@ -11,7 +11,8 @@ const MONTH_DAY = 'MMM\u00a0D';
 const TIME = 'h:mm\u00a0A';
 
 function convertToManila(instant: Instant) {
-  return moment.utc(instant).utcOffset(MANILA_OFFSET_MINUTES);
+  // Date parses a timestamp several times faster than moment does.
+  return moment.utc(new Date(instant)).utcOffset(MANILA_OFFSET_MINUTES);
 }
 
 /** The `YYYY-MM-DD` date in Manila at `instant`. */
