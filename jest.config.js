@@ -16,7 +16,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
-  // Also keeps tests in a worker on small machines, where a cache timer would hold Jest open.
+  // A worker's heap grows with every test file that it runs.
   workerIdleMemoryLimit: '2GB',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',

@@ -36,6 +36,8 @@ export function SessionProvider({ children }: SessionProviderProps) {
   const [account, setAccount] = useState<Account | null>();
   const [hasExpired, setHasExpired] = useState(false);
 
+  useEffect(() => () => signedOutQueryClient.clear(), [signedOutQueryClient]);
+
   useEffect(() => {
     // Replaces React Query's browser listeners, which see only the link.
     onlineManager.setEventListener(() => undefined);
