@@ -7,6 +7,7 @@ import {
   type ServerDriver,
 } from '../e2e/support/index.ts';
 import { findClippedText } from './findClippedText.ts';
+import { interceptRequestTimeouts } from './requestTimeouts.ts';
 
 const OUTPUT_DIRECTORY =
   process.env.SCREENSHOT_DIRECTORY ?? 'build/screenshots';
@@ -92,7 +93,9 @@ export function defineScreens(
   for (const [state, setUpState] of Object.entries(states)) {
     test(`${feature} ${state}`, async ({ app, server, page }) => {
       await page.setViewportSize(sizes[0] ?? { width: 390, height: 844 });
+      const suspendRequestTimeouts = await interceptRequestTimeouts(page);
       await setUpState({ app, server });
+      await suspendRequestTimeouts();
       const defects: string[] = [];
       for (const variant of listVariants(sizes)) {
         const { width, height, colorScheme, language, textScale } = variant;
