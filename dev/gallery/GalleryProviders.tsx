@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ToastProvider } from '../../src/components/common';
+import { ConfettiProvider, ToastProvider } from '../../src/components/common';
 import { ServicesContext } from '../../src/services';
 import { createBrowserServices } from '../../src/services/browser';
 import { ThemeProvider, type ColorScheme } from '../../src/theme';
@@ -20,7 +20,9 @@ export function GalleryProviders(themeProps: GalleryProvidersProps) {
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <ThemeProvider {...themeProps}>
-            <ToastProvider>{themeProps.children}</ToastProvider>
+            <ToastProvider>
+              <ConfettiProvider>{themeProps.children}</ConfettiProvider>
+            </ToastProvider>
           </ThemeProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -6,7 +6,7 @@ import {
   SafeAreaInsetsContext,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import { ToastProvider } from '../components/common';
+import { ConfettiProvider, ToastProvider } from '../components/common';
 import { i18n } from '../locales';
 import { ServicesContext, type Services } from '../services';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -43,7 +43,9 @@ export function AppProviders({
             <PreferencesProvider textScale={textScale}>
               <ErrorBoundary>
                 <ToastProvider>
-                  <SessionProvider>{children}</SessionProvider>
+                  <ConfettiProvider>
+                    <SessionProvider>{children}</SessionProvider>
+                  </ConfettiProvider>
                 </ToastProvider>
               </ErrorBoundary>
             </PreferencesProvider>
