@@ -53,7 +53,10 @@ export function DateField({
         onPress={handlePress}
         style={getControlStyle(theme, { isFocused: isOpen, hasError: !!error })}
       >
-        <Text color={value ? 'text' : 'textSecondary'} style={{ flex: 1 }}>
+        <Text
+          color={value ? 'text' : 'textSecondary'}
+          style={{ flex: 1, paddingVertical: 12 }}
+        >
           {text}
         </Text>
         <Icon icon={Calendar} color="textSecondary" />

@@ -1,11 +1,16 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import type { TextStyle, ViewStyle } from 'react-native';
-import type { TextVariant, Theme } from '../../../theme';
+import {
+  textVariants,
+  useTheme,
+  type TextVariant,
+  type Theme,
+} from '../../../theme';
 import { Icon } from '../artwork/Icon';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Row, Stack } from '../layout/Stack';
-import { getTextStyle, Text } from '../text/Text';
+import { getMaxTextScale, getTextStyle, Text } from '../text/Text';
 
 export interface FieldProps {
   label: string;
@@ -54,14 +59,24 @@ export function getInputStyle(theme: Theme, variant: TextVariant): TextStyle {
 }
 
 export function FieldError({ message }: { message?: string | null }) {
+  const theme = useTheme();
+  const scale = Math.min(
+    theme.totalTextScale,
+    getMaxTextScale(theme, 'bodySmall')
+  );
+  const lineHeight = textVariants.bodySmall.lineHeight * scale;
   useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
     <Row accessible role="alert" gap={6} align="flex-start">
-      <Stack style={{ paddingTop: 2 }}>
-        <Icon icon={CircleAlert} size={16} color="danger" />
+      <Stack justify="center" style={{ height: lineHeight }}>
+        <Icon
+          icon={CircleAlert}
+          size={theme.isLargeText ? 20 : 16}
+          color="danger"
+        />
       </Stack>
       <Text variant="bodySmall" color="danger">
         {message}

@@ -2,13 +2,13 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import Info from 'lucide-react-native/icons/info';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { glossary } from '../../../locales/en/glossary';
-import type { ColorName, TextVariant } from '../../../theme';
+import { useTheme, type ColorName, type TextVariant } from '../../../theme';
 import { Icon } from '../artwork/Icon';
 import { Button } from '../buttons/Button';
 import { Touchable } from '../buttons/Touchable';
 import { Notice } from '../feedback/Notice';
-import { Row } from '../layout/Stack';
 import { Sheet } from '../sheets/Sheet';
 import { Text } from './Text';
 
@@ -22,6 +22,8 @@ interface FinanceTermProps {
   color?: ColorName;
 }
 
+const ICON_GAP = 4;
+
 /** A label that opens a plain explanation of `term`. */
 export const FinanceTerm = memo(function FinanceTerm({
   term,
@@ -30,6 +32,9 @@ export const FinanceTerm = memo(function FinanceTerm({
   color = 'textSecondary',
 }: FinanceTermProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const iconSize = isLargeText ? 20 : 14;
+  const iconWidth = ICON_GAP + iconSize;
   const [isOpen, setIsOpen] = useState(false);
   const title = t(`glossary.${term}.title`);
   const handleClose = () => setIsOpen(false);
@@ -40,14 +45,26 @@ export const FinanceTerm = memo(function FinanceTerm({
         accessibilityHint={t('common.explainTerm')}
         onPress={() => setIsOpen(true)}
         // The padding makes a 44-point target; the margin keeps the line's height.
-        style={{ flexShrink: 1, paddingVertical: 12, marginVertical: -12 }}
+        style={{
+          flexShrink: 1,
+          paddingRight: iconWidth,
+          paddingVertical: 12,
+          marginVertical: -12,
+        }}
       >
-        <Row gap={4}>
-          <Text variant={variant} color={color}>
-            {label ?? title}
-          </Text>
-          <Icon icon={Info} size={14} color="textSecondary" />
-        </Row>
+        <Text variant={variant} color={color}>
+          {label ?? title}
+          {/* The icon hangs in the padding, so it never wraps without the last word. */}
+          <View
+            style={{
+              paddingLeft: ICON_GAP,
+              marginRight: -iconWidth,
+              transform: [{ translateY: 2 }],
+            }}
+          >
+            <Icon icon={Info} size={iconSize} color="textSecondary" />
+          </View>
+        </Text>
       </Touchable>
       <Sheet
         isVisible={isOpen}
