@@ -1,7 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { renderScreen } from '../../../test/render';
 import { createTestServer } from '../../../test/server';
-import { createStore } from '../../../test/server/fixtures/origination';
+import {
+  createDeal,
+  createStore,
+} from '../../../test/server/fixtures/origination';
+import { addDays, getBusinessDate } from '../../utils';
 import { ShopScreen } from './ShopScreen';
 
 function createServerWithOneMatch(
@@ -12,6 +16,26 @@ function createServerWithOneMatch(
     nextCursor: null,
   }));
 }
+
+function renderDealEndingIn(dayCount: number) {
+  const validUntil = addDays(getBusinessDate(Date.now()), dayCount);
+  const server = createTestServer().on('get', '/offers', () => ({
+    deals: [createDeal({ validUntil })],
+    cashMonthlyRate: '0.0690',
+  }));
+  return renderScreen(ShopScreen, { server });
+}
+
+test('shows the end date of a deal that ends soon', async () => {
+  await renderDealEndingIn(10);
+  expect(await screen.findByText(/^Until \w+\s\d+$/)).toBeOnTheScreen();
+});
+
+test('omits the end date of a deal that ends years away', async () => {
+  await renderDealEndingIn(3650);
+  await screen.findByText('Featured deal');
+  expect(screen.queryByText(/^Until/)).toBeNull();
+});
 
 test('opens the featured deal at its store', async () => {
   const { navigations } = await renderScreen(ShopScreen);

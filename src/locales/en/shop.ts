@@ -23,6 +23,7 @@ export const shop = {
     terms_one: 'Pay in {{terms}} month',
     terms_other: 'Pay in {{terms}} months',
     priceRange: 'For items from {{min}} to {{max}}',
+    featured: 'Featured deal',
     until: 'Until {{date}}',
   },
   noMatches: {

@@ -12,7 +12,7 @@ export const shop: typeof english = {
     gadgets: 'Gadgets',
     computers: 'Computers',
     furniture: 'Furniture',
-    bikes: 'Bike',
+    bikes: 'Bikes',
     cooling: 'Aircon',
     other: 'Iba pa',
   },
@@ -29,6 +29,7 @@ export const shop: typeof english = {
     terms_one: 'Hulugan nang {{terms}} buwan',
     terms_other: 'Hulugan nang {{terms}} buwan',
     priceRange: 'Para sa item na {{min}} hanggang {{max}}',
+    featured: 'Sulit na deal',
     until: 'Hanggang {{date}}',
   },
   noMatches: {

@@ -10,11 +10,16 @@ interface DealRowProps {
 
 export function DealRow({ deal, ...radioProps }: DealRowProps) {
   const text = useDealText();
+  const details = [
+    text.describeTerms(deal),
+    text.describePriceRange(deal),
+    text.describeEndDate(deal),
+  ];
   return (
     <RadioRow
       {...radioProps}
       title={`${text.describeRate(deal)}, ${text.describeDownPayment(deal)}`}
-      subtitle={`${text.describeTerms(deal)}\n${text.describePriceRange(deal)}`}
+      subtitle={details.filter(Boolean).join('\n')}
     />
   );
 }

@@ -1,13 +1,24 @@
 import Decimal from 'decimal.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../types';
-import { formatPesoShort, formatRate } from '../../../utils';
+import {
+  countDaysBetween,
+  formatPesoShort,
+  formatRate,
+  getBusinessDate,
+  useDateFormatter,
+} from '../../../utils';
 
 type Deal = Schemas['Deal'];
+
+const END_DATE_NOTICE_DAYS = 60;
 
 /** The phrases that describe deals and stores. */
 export function useDealText() {
   const { t } = useTranslation();
+  const { formatShortDate } = useDateFormatter();
+  const [today] = useState(() => getBusinessDate(Date.now()));
   return {
     describeRate: ({ monthlyRate }: Deal) =>
       new Decimal(monthlyRate).isZero()
@@ -24,6 +35,11 @@ export function useDealText() {
         min: formatPesoShort(minAmount),
         max: formatPesoShort(maxAmount),
       }),
+    /** Null when `validUntil` is more than `END_DATE_NOTICE_DAYS` away. */
+    describeEndDate: ({ validUntil }: Deal) =>
+      countDaysBetween(today, validUntil) <= END_DATE_NOTICE_DAYS
+        ? t('shop.deal.until', { date: formatShortDate(validUntil) })
+        : null,
     describeStore: (store: Schemas['StoreSummary']) => {
       const onlineChannel = store.isInStore ? 'both' : 'online';
       const channel = store.checkoutUrl ? onlineChannel : 'inStore';
