@@ -57,7 +57,7 @@ test('a failed payout gives the limit back', async ({ app, server }) => {
   await acceptShownQuote(app, borrower);
   await expect(app.getText("We couldn't send your cash")).toBeVisible();
   await app.getButton('Try again').click();
-  await expect(app.getText('You can borrow up to ₱45,000.00.')).toBeVisible();
+  await expect(app.getText('You can borrow up to ₱45,000.')).toBeVisible();
 });
 
 test('renews a price that expired, and then accepts it', async ({

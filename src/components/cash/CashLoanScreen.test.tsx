@@ -29,13 +29,13 @@ async function stepSlider(actionName: string) {
 test('moves the amount with the slider', async () => {
   await renderCashLoan();
   await stepSlider('decrement');
-  expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('1,500');
+  expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('₱1,500');
 });
 
 test('stops the slider at the available limit', async () => {
   await renderCashLoan();
   await stepSlider('increment');
-  expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('2,000');
+  expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('₱2,000');
 });
 
 test('opens the figures of an amount over the limit', async () => {

@@ -13,7 +13,7 @@ export const cash = {
   },
   sending: {
     title: 'Sending your cash',
-    message: "You can leave this screen. We'll tell you when it arrives.",
+    message: "You can leave this screen.\nWe'll tell you when it arrives.",
     step: 'Sending to {{account}}',
     action: 'Back to Home',
   },

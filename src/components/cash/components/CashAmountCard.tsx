@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { formatPeso, formatPesoShort } from '../../../utils';
-import { AmountField, Card, DetailRow, ListCard, Slider } from '../../common';
+import { Card, DetailRow, ListCard, Slider } from '../../common';
 import { SLIDER_MIN_PESOS, type useCashAmount } from '../hooks/useCashAmount';
+import { AmountInput } from './AmountInput';
 
 interface CashAmountCardProps {
   amount: ReturnType<typeof useCashAmount>;
@@ -19,15 +20,17 @@ export function CashAmountCard({
   const valueColor = amount.isExampleStale ? 'textSecondary' : 'text';
   return (
     <>
-      <AmountField
-        label={t('cash.amount')}
-        hint={t('cash.available', { amount: formatPeso(availableCredit) })}
-        value={amount.text}
-        onChangeText={amount.setText}
-        error={amount.error}
-      />
-      {amount.maxPesos > SLIDER_MIN_PESOS && (
-        <Card>
+      <Card gap={4}>
+        <AmountInput
+          label={t('cash.amount')}
+          hint={t('cash.available', {
+            amount: formatPesoShort(availableCredit),
+          })}
+          value={amount.text}
+          onChangeText={amount.setText}
+          error={amount.error}
+        />
+        {amount.maxPesos > SLIDER_MIN_PESOS && (
           <Slider
             label={t('cash.slider')}
             valueText={formatPesoShort(String(amount.pesos))}
@@ -39,8 +42,8 @@ export function CashAmountCard({
             maxLabel={formatPesoShort(String(amount.maxPesos))}
             onChange={amount.setPesos}
           />
-        </Card>
-      )}
+        )}
+      </Card>
       {example && (
         <ListCard hasDividers={false}>
           <DetailRow

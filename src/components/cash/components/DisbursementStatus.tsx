@@ -22,7 +22,11 @@ export function DisbursementStatus({
   const { t } = useTranslation();
   const { formatShortDateTime } = useDateFormatter();
   const { status, completedAt } = disbursement;
-  const account = `${disbursement.institution} ${disbursement.accountNumberMasked}`;
+  const accountNumber = disbursement.accountNumberMasked.replaceAll(
+    ' ',
+    '\u00a0'
+  );
+  const account = `${disbursement.institution} ${accountNumber}`;
   const arrival = t(
     disbursement.isInstant
       ? 'cash.arrival.instant'
