@@ -3,7 +3,7 @@ export const onboarding = {
   progress: 'Step {{current}} of {{total}}',
   personal: {
     title: 'About you',
-    message: 'This takes about 3 minutes. Have one valid ID ready.',
+    message: 'About 3 minutes. Have one valid ID ready.',
     fullName: 'Full name',
     fullNameHint: 'As on your ID, first name first.',
     birthDate: 'Birth date',
@@ -15,14 +15,14 @@ export const onboarding = {
   },
   address: {
     title: 'Where do you live?',
-    message: 'Your home now, even if your ID shows another.',
+    message: 'Your home now, even if your ID differs.',
     province: 'Province',
     locality: 'City or municipality',
     abroad: 'Outside the Philippines',
   },
   income: {
     title: 'Your income',
-    message: 'We use it to set a limit you can comfortably repay.',
+    message: 'We use it to set a limit you can afford.',
     source: 'Source of income',
     amount: 'Monthly income',
     amountHint: 'What you take home in a usual month.',

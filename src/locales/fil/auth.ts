@@ -6,8 +6,8 @@ export const auth: typeof english = {
     headlineAccent: 'Magaan ang hulog.',
     benefits: {
       deals: {
-        title: '0% sa piling deals',
-        detail: 'Hanggang 24 buwan, kahit walang credit card',
+        title: '0% sa piling deal',
+        detail: 'Hanggang 24 buwan, walang credit card',
       },
       speed: {
         title: 'May sagot agad',
@@ -15,7 +15,7 @@ export const auth: typeof english = {
       },
       fees: {
         title: 'Kita mo ang bawat piso',
-        detail: 'Walang tagong singil, walang late fee',
+        detail: 'Walang hidden charge o late fee',
       },
     },
     otherLanguage: 'English',
@@ -24,7 +24,7 @@ export const auth: typeof english = {
     phoneRequired: 'Ilagay ang mobile number mo.',
     sendCode: 'Ipadala ang code ko',
     consent:
-      'Kapag nagpatuloy ka, sang-ayon ka sa <terms>Mga Tuntunin</terms> at <privacy>Privacy Notice</privacy>.',
+      'Kapag tumuloy ka, payag ka sa <terms>Terms</terms> at <privacy>Privacy Notice</privacy>.',
   },
   code: {
     title: 'Ilagay ang code mo',
@@ -34,7 +34,7 @@ export const auth: typeof english = {
     incomplete: 'Kumpletuhin ang 6 na digit.',
     signIn: 'Mag-sign in',
     resend: 'Magpadala ng bagong code',
-    resendIn: 'Bagong code pagkalipas ng {{time}}',
+    resendIn: 'Bagong code sa {{time}}',
     resent: 'Nagpadala kami ng bagong code.',
   },
 };

@@ -2,12 +2,12 @@ import type { onboarding as english } from '../en/onboarding';
 
 export const onboarding: typeof english = {
   title: 'Kunin ang limit mo',
-  progress: 'Hakbang {{current}} sa {{total}}',
+  progress: 'Step {{current}} sa {{total}}',
   personal: {
     title: 'Tungkol sa iyo',
     message: 'Mga 3 minuto lang ito. Maghanda ng isang valid ID.',
     fullName: 'Buong pangalan',
-    fullNameHint: 'Gaya ng nasa ID mo, una ang pangalan.',
+    fullNameHint: 'Gaya ng nasa ID mo. Unahin ang first name.',
     birthDate: 'Birthday',
     citizenship: 'Citizenship',
   },
@@ -19,14 +19,14 @@ export const onboarding: typeof english = {
     title: 'Saan ka nakatira?',
     message: 'Ang tirahan mo ngayon, kahit iba ang nasa ID.',
     province: 'Probinsya',
-    locality: 'Lungsod o bayan',
+    locality: 'City o bayan',
     abroad: 'Sa labas ng Pilipinas',
   },
   income: {
     title: 'Ang kita mo',
-    message: 'Dito namin ibabatay ang limit na kaya mong bayaran.',
-    source: 'Pinagkukunan ng kita',
-    amount: 'Buwanang kita',
+    message: 'Dito namin ibabase ang limit na kaya mong bayaran.',
+    source: 'Saan galing ang kita',
+    amount: 'Kita kada buwan',
     amountHint: 'Ang naiuuwi mo sa karaniwang buwan.',
     sources: {
       employed: {
@@ -35,18 +35,18 @@ export const onboarding: typeof english = {
       },
       self_employed: {
         name: 'Self-employed',
-        employer: 'Negosyo o uri ng trabaho',
+        employer: 'Negosyo o trabaho',
       },
       other: {
         name: 'Iba pa',
-        employer: 'Pinagmumulan, gaya ng padala o pensyon',
+        employer: 'Saan galing, gaya ng padala o pension',
       },
     },
   },
   id: {
     title: 'Ang ID mo',
     message: 'Piliin ang hawak mo ngayon. Kukunan mo ito ng litrato.',
-    type: 'Uri ng ID',
+    type: 'Anong ID',
     number: 'ID number',
     encrypted:
       'Naka-encrypt ang ID number mo. Kakailanganin mo ito kapag nakalimutan mo ang PIN.',
@@ -92,15 +92,15 @@ export const onboarding: typeof english = {
   },
   selfie: {
     title: 'Mag-selfie',
-    message: 'Ikaw lang, at nasa loob ng bilog ang mukha.',
+    message: 'Ikaw lang. Itapat ang mukha sa bilog.',
     tip: 'Humarap sa ilaw. Walang sumbrero, mask, o shades.',
     needsReview:
       'Hindi pa rin malinaw ang mukha mo. Ulitin ito, o magpatuloy at may taong titingin dito.',
   },
   camera: {
-    allow: 'Payagan ang camera',
+    allow: 'I-allow ang camera',
     notice:
-      'Gagamitin ang camera para kunan ang ID at mukha mo, para lang makumpirmang ikaw ito. Pribado ang mga litrato.',
+      'Gagamitin ang camera para kunan ang ID at mukha mo, para lang masigurong ikaw ito. Private ang mga litrato.',
     refused: 'Kailangan ang camera para magpatuloy',
     unavailable:
       'Walang makitang camera sa phone na ito. Mag-sign in sa ibang phone para mag-apply.',
@@ -113,35 +113,34 @@ export const onboarding: typeof english = {
     saved: 'Nasa amin na ang litratong ito.',
   },
   location: {
-    title: 'Kumpirmahin ang lugar mo',
-    message:
-      'Optional ito, at nakakatulong para walang ibang makapag-apply gamit ang pangalan mo.',
+    title: 'Nasaan ka ngayon?',
+    message: 'Optional ito. Proteksyon para walang gumamit ng pangalan mo.',
     notice:
-      'Isang beses lang namin kukunin ang tinatayang lokasyon mo, para makitang nasa Pilipinas ka. Hindi ka namin ita-track.',
-    share: 'I-share ang lokasyon ko',
-    skip: 'Magpatuloy nang wala nito',
-    refused: 'Naka-off ang lokasyon para sa Gaan',
-    noFix: 'Hindi namin makita ang lokasyon mo',
+      'Isang beses lang namin titingnan kung nasa Pilipinas ka. Hindi ka namin ita-track.',
+    share: 'I-share ang location',
+    skip: 'I-skip muna',
+    refused: 'Naka-off ang location',
+    noFix: 'Hindi namin makita ang location mo',
     fallback:
-      'Puwede kang magpatuloy nang wala nito. Ang pinili mong probinsya ang gagamitin namin.',
+      'Puwede mo itong i-skip. Ang pinili mong probinsya ang gagamitin namin.',
   },
   payout: {
     title: 'Saan namin ipapadala ang cash?',
     message: 'Dito mapupunta ang cash loan at ang wini-withdraw mo sa wallet.',
   },
   review: {
-    title: 'Tingnan ang mga detalye',
+    title: 'Tama ba lahat?',
     message: 'I-tap ang gusto mong baguhin.',
     income: '{{amount}} kada buwan',
-    confirm: 'Ituloy at gumawa ng PIN',
+    confirm: 'Tama, gumawa ng PIN',
     incomplete: 'Punan muna ang kulang.',
     noLocation:
-      'Hindi na-share ang lokasyon. Ang pinili mong probinsya ang gagamitin namin.',
+      'Hindi na-share ang location. Ang pinili mong probinsya ang gagamitin namin.',
     consent:
-      'Sa pagkumpirma, sinasabi mong totoo ang mga ito at pumapayag kang gamitin namin para sa limit mo. Libre ang pag-apply.',
+      'Kapag tumuloy ka, sinasabi mong totoo ang mga ito at pumapayag kang gamitin namin para sa limit mo. Libre ang pag-apply.',
   },
   submit: {
-    title: 'Sinusuri ang application mo',
+    title: 'Chine-check ang application mo',
     message: 'Ilang segundo lang ito.',
     failed: 'Hindi natapos ang application mo',
     fix: 'Ayusin',
@@ -149,8 +148,8 @@ export const onboarding: typeof english = {
   },
   result: {
     title: 'Application mo',
-    start: 'Simulang gamitin ang Gaan',
-    reapply: 'Itama at mag-apply ulit',
+    start: 'Gamitin na ang Gaan',
+    reapply: 'Mag-apply ulit',
     approved: {
       title: 'Approved ka na',
       message:
@@ -158,32 +157,30 @@ export const onboarding: typeof english = {
       explain: 'Paano gumagana ang limit',
     },
     review: {
-      title: 'Sinusuri pa',
+      title: 'Nire-review pa',
       message:
         'Tinitingnan ito ng isa sa team namin. Wala ka nang kailangang gawin.',
       sent: 'Naipadala ang application',
-      checking: 'Bakit kailangang suriin',
+      checking: 'Bakit kailangang i-review',
       decision: 'Dito lalabas ang desisyon',
     },
     rejected: {
-      title: 'Hindi kwalipikado',
+      title: 'Hindi pa qualified',
       message:
         'Hindi ka pa namin mabibigyan ng limit. Kung may maling detalye, itama ito at mag-apply ulit.',
       note: 'Mula sa team namin',
     },
   },
   reasons: {
-    not_filipino: 'Sa mga Filipino citizen lang puwedeng magpahiram ang Gaan.',
-    under_age: 'Kailangang 18 taong gulang ka pataas.',
-    resides_abroad:
-      'Sa mga nakatira sa Pilipinas lang puwedeng magpahiram ang Gaan.',
+    not_filipino: 'Para lang sa mga Filipino citizen ang Gaan.',
+    under_age: 'Dapat 18 years old ka pataas.',
+    resides_abroad: 'Para lang sa mga nakatira sa Pilipinas ang Gaan.',
     face_check_failed: 'Hindi malinaw ang mukha mo sa selfie.',
     duplicate_id:
       'Nasa ibang account na ang ID mo. Kung nagpalit ka ng number, sabihin sa chat.',
-    income_low: 'Mas mababa ang kita mo sa kaya naming awtomatikong aprubahan.',
-    income_high:
-      'Mas mataas ang kita mo sa kaya naming awtomatikong aprubahan.',
+    income_low: 'Mas mababa ang kita mo sa kaya naming i-approve agad.',
+    income_high: 'Mas mataas ang kita mo sa kaya naming i-approve agad.',
     location_abroad: 'Mukhang nasa labas ng Pilipinas ang phone mo.',
-    previously_rejected: 'May nauna kang application na hindi naaprubahan.',
+    previously_rejected: 'May nauna kang application na hindi na-approve.',
   },
 };

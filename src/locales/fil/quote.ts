@@ -13,8 +13,8 @@ export const quote: typeof english = {
   priceHeld: 'Valid pa {{time}}',
   priceExpired: 'Expired na',
   renew: 'Kumuha ng bagong presyo',
-  consent: 'Nabasa ko ang <disclosure>disclosure at mga tuntunin</disclosure>',
-  consentLabel: 'Nabasa ko ang disclosure at mga tuntunin',
+  consent: 'Nabasa ko ang <disclosure>disclosure at terms</disclosure>',
+  consentLabel: 'Nabasa ko ang disclosure at terms',
   consentRequired: 'Basahin ang disclosure, tapos i-check ang box.',
   acceptCash: 'Tanggapin ang {{amount}}',
   acceptPurchase: 'Tanggapin: {{amount}}/buwan',
@@ -43,7 +43,7 @@ export const quote: typeof english = {
     },
   },
   lines: {
-    youReceive: 'Matatanggap mo',
+    youReceive: 'Makukuha mo',
     price: 'Presyo ng item',
     cashPrice: 'Presyo kung cash',
     loanAmount: 'Halaga ng loan',
@@ -57,12 +57,12 @@ export const quote: typeof english = {
     effectiveMonthlyRate: 'Effective rate kada buwan',
     effectiveYearlyRate: 'Effective rate kada taon',
     dueAtStore: 'Babayaran sa tindahan',
-    totalRepayable: 'Kabuuang hulog',
+    totalRepayable: 'Lahat ng hulog',
     totalCost: 'Kabuuang babayaran',
   },
   schedule: {
     title: 'Buong schedule',
-    range: '{{first}} hanggang {{last}}',
+    range: '{{first}} – {{last}}',
     message: 'Walang late fee, at walang singil kapag maagang nagbayad.',
   },
   disclosure: {
@@ -94,13 +94,13 @@ export const quote: typeof english = {
     feeTiming: {
       cash: 'Ibabawas ang processing fee sa cash na ipapadala namin. Hindi ito kasama sa buwanang hulog.',
       installment:
-        'Sa tindahan binabayaran ang down payment at processing fee, kung mayroon. Hindi ito kasama sa buwanang hulog.',
+        'Sa tindahan binabayaran ang down payment at processing fee, kung meron. Hindi ito kasama sa buwanang hulog.',
     },
     noOtherCharges:
       'Walang late fee, payment fee o penalty sa maagang pagbabayad. Sagot ng nagpahiram ang stamp tax.',
     earlyPayoff:
       'Puwede mong bayaran nang buo kahit kailan, at hindi na sisingilin ang interes ng mga susunod na buwan. Sa cooling-off period, wala ka ring processing fee.',
-    readTerms: 'Basahin ang mga tuntunin',
+    readTerms: 'Basahin ang terms',
     share: 'I-save o i-share',
   },
   purchase: {
@@ -109,7 +109,7 @@ export const quote: typeof english = {
     code: 'Purchase code',
     qrLabel: 'QR code na ii-scan ng cashier',
     deadline:
-      'Valid hanggang {{time}}. Paglampas, kusa itong maka-cancel nang walang bayad.',
+      'Valid hanggang {{time}}. Paglampas, kusa itong maca-cancel, walang bayad.',
     redeem: {
       inStore: 'Ipakita ang code sa cashier',
       online: 'Ilagay ang code sa checkout ng tindahan',
@@ -130,13 +130,13 @@ export const quote: typeof english = {
       title: 'I-cancel ang pagbiling ito?',
       message: 'Wala itong bayad, at babalik agad ang limit mo.',
       confirm: 'Oo, i-cancel',
-      keep: 'Huwag na',
+      keep: 'Huwag i-cancel',
     },
     handedOver: {
       inStore: 'Sa iyo na!',
       online: 'Parating na!',
       message:
-        'Kinumpirma na ng {{store}} ang binili mo. Papaalalahanan ka namin bago ang bawat due date.',
+        'Kinumpirma na ng {{store}} ang binili mo. Ire-remind ka namin bago ang bawat due date.',
     },
     cancelled: {
       title: 'Na-cancel ang pagbili',
@@ -147,7 +147,7 @@ export const quote: typeof english = {
         'Hindi ito nakuha sa loob ng 7 araw. Wala kang utang dito, at bumalik na ang limit mo.',
     },
     returned: {
-      title: 'Naisauli ang item',
+      title: 'Naibalik ang item',
       message: 'Cancelled na ang loan, at bumalik na ang limit mo.',
       storeRefund: 'Ibabalik ng tindahan',
       walletRefund: 'Napunta sa wallet mo',

@@ -8,7 +8,7 @@ export const onboardingErrors: typeof english = {
   full_name_invalid:
     'Ilagay ang pangalan at apelyido gaya ng nasa ID, walang numero.',
   birth_date_invalid: 'Pakitingnan ulit ang birthday mo.',
-  locality_unknown: 'Piliin ang lungsod o bayan mo sa listahan.',
+  locality_unknown: 'Piliin ang city o bayan mo sa listahan.',
   id_number_invalid: 'Hindi tugma ang numero sa ganitong ID.',
   id_number_is_psn:
     'Gamitin ang 16-digit na card number sa harap, hindi ang 12-digit na PSN.',
