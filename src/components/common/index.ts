@@ -32,6 +32,8 @@ export * from './forms/TextField';
 export * from './forms/Toggles';
 export * from './hooks/useAnnouncement';
 export * from './hooks/useCountdown';
+export * from './hooks/useHasLimitedHeight';
+export * from './hooks/useIsNarrowWindow';
 export * from './hooks/useReducedMotion';
 export * from './layout/Card';
 export * from './layout/Deferred';

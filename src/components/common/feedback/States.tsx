@@ -5,6 +5,7 @@ import type { DecimalValue } from '../../../utils';
 import { Illustration, type IllustrationName } from '../artwork/Illustration';
 import { Button } from '../buttons/Button';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useHasLimitedHeight } from '../hooks/useHasLimitedHeight';
 import { Stack } from '../layout/Stack';
 import { Amount } from '../text/Amount';
 import { Text } from '../text/Text';
@@ -58,14 +59,15 @@ export function EmptyState({
   isCompact = false,
   children,
 }: EmptyStateProps) {
+  const isSmall = useHasLimitedHeight() || isCompact;
   return (
     <Stack
       align="center"
       justify="center"
-      gap={isCompact ? 12 : 20}
-      style={{ flexGrow: 1, paddingVertical: isCompact ? 8 : 32 }}
+      gap={isSmall ? 12 : 20}
+      style={{ flexGrow: 1, paddingVertical: isSmall ? 8 : 32 }}
     >
-      <Illustration name={illustration} width={isCompact ? 140 : 200} />
+      <Illustration name={illustration} width={isSmall ? 140 : 200} />
       <Stack gap={6} style={{ width: '100%', maxWidth: 320 }}>
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -125,11 +127,15 @@ export function ResultView({
   hasConfetti = false,
   children,
 }: ResultViewProps) {
+  const fullWidth = children ? 170 : 220;
+  const illustrationWidth = useHasLimitedHeight()
+    ? fullWidth * 0.65
+    : fullWidth;
   useAnnouncement(title);
   return (
     <Stack justify="center" style={{ flexGrow: 1 }}>
       <Stack gap={8} style={{ paddingVertical: 12 }}>
-        <Illustration name={illustration} width={children ? 170 : 220} />
+        <Illustration name={illustration} width={illustrationWidth} />
         <Text
           role="heading"
           variant="title"

@@ -26,6 +26,8 @@ interface ToastApi {
 }
 
 const TOAST_DURATION_MS = 4000;
+/** Clears the header, so that Back stays visible. */
+const TOP_OFFSET = 60;
 
 const ToastContext = createContext<ToastApi | null>(null);
 
@@ -83,7 +85,7 @@ function Toast({ message, tone }: ToastContent) {
       role="alert"
       style={{
         position: 'absolute',
-        top: insets.top + 8,
+        top: insets.top + TOP_OFFSET,
         left: 20,
         right: 20,
         alignItems: 'center',

@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useTheme, type ColorName, type Tone } from '../../../theme';
 import { Icon, IconTile, type IconComponent } from '../artwork/Icon';
 import { Touchable, type TouchableProps } from '../buttons/Touchable';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { Row, Stack } from '../layout/Stack';
 import { Text } from '../text/Text';
 
@@ -15,7 +16,7 @@ export interface ListRowProps extends Pick<
   titleColor?: ColorName;
   subtitle?: string;
   subtitleColor?: ColorName;
-  /** Drawn on a tile tinted with `tone`. Left out at large text, for room. */
+  /** Drawn on a tile tinted with `tone`. Left out at large text, and beside `value` in a narrow window. */
   icon?: IconComponent;
   tone?: Tone;
   /** Replaces the tile, such as a StatusIcon or an Avatar. */
@@ -32,8 +33,6 @@ export interface ListRowProps extends Pick<
   isDisabled?: boolean;
   onPress?: () => void;
 }
-
-const NARROW_WIDTH = 360;
 
 export function ListRow({
   title,
@@ -53,9 +52,9 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const { isLargeText } = useTheme();
-  const { width } = useWindowDimensions();
-  const isStacked =
-    isLargeText || (width < NARROW_WIDTH && !!icon && !!trailing);
+  const isNarrow = useIsNarrowWindow();
+  const isStacked = isLargeText || (isNarrow && !!icon && !!trailing);
+  const hasTile = !isLargeText && !(isNarrow && value !== undefined);
   const details = (!!trailing || value !== undefined) && (
     <Row
       gap={8}
@@ -77,7 +76,7 @@ export function ListRow({
   const content = (
     <>
       {leading ??
-        (icon && !isLargeText && (
+        (icon && hasTile && (
           <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />
         ))}
       <Stack flex={1} gap={0}>

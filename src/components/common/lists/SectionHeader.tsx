@@ -1,3 +1,4 @@
+import { useTheme } from '../../../theme';
 import { TextLink } from '../buttons/TextLink';
 import { Row } from '../layout/Stack';
 import { Text } from '../text/Text';
@@ -13,8 +14,13 @@ export function SectionHeader({
   actionLabel,
   onAction,
 }: SectionHeaderProps) {
+  const { isLargeText } = useTheme();
   return (
-    <Row justify="space-between" style={{ minHeight: 44, marginBottom: -8 }}>
+    <Row
+      justify="space-between"
+      isWrapping={isLargeText}
+      style={{ rowGap: 0, minHeight: 44, marginBottom: -8 }}
+    >
       <Text role="heading" variant="heading">
         {title}
       </Text>
