@@ -158,12 +158,19 @@ defineScreens('payment', {
     await context.app.setDevice({ network: 'airplane' });
   },
   'preparing': async (context) => {
-    await context.server.post('/dev/settings', {
-      gatewayBehavior: 'unreachable',
-    });
-    await openPayment(context, 'gcash').finally(() =>
-      context.server.post('/dev/settings', { gatewayBehavior: 'accept' })
+    // The server obtains the instruction within seconds, so the response omits it.
+    await context.app.page.route(
+      `${context.server.apiUrl}/payments/*`,
+      async (route) => {
+        const response = await route.fetch();
+        const payment = (await response.json()) as Schemas['Payment'];
+        await route.fulfill({
+          response,
+          json: { ...payment, instruction: null },
+        });
+      }
     );
+    await openPayment(context, 'gcash');
   },
   'declined': async (context) => {
     const paymentId = await openPayment(context, 'gcash');

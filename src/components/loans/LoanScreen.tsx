@@ -34,7 +34,7 @@ export function LoanScreen({ navigation, route }: ScreenProps<'Loan'>) {
       onBack={navigation.goBack}
       headerRight={
         query.data && (
-          <Row gap={0}>
+          <Row gap={0} style={{ marginRight: -10 }}>
             <IconButton
               icon={MessageCircle}
               label={t('loans.detail.askInChat')}

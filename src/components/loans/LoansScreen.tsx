@@ -29,7 +29,8 @@ export function LoansScreen({ navigation }: TabScreenProps<'Loans'>) {
   const loans = queries[status];
   const account = useAccountQuery();
   const refresh = useRefresh(loans, account);
-  const nextPayment = status === 'active' ? account.data?.nextPayment : null;
+  const nextPayment =
+    status === 'active' && loans.data ? account.data?.nextPayment : null;
 
   const renderLoan = useCallback(
     (loan: Schemas['Loan']) => (

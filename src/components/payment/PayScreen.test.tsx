@@ -136,6 +136,17 @@ test('searches methods across groups', async () => {
   expect(screen.queryByRole('radio', { name: /GCash/ })).toBeNull();
 });
 
+test('offers QR Ph when a search finds no method', async () => {
+  await renderPay();
+  await pressControl('button', /E-wallet/);
+  await userEvent.paste(
+    await screen.findByPlaceholderText(en.payment.methods.search),
+    'Cheque'
+  );
+  await pressControl('button', en.payment.methods.showQr);
+  expect(screen.getByRole('radio', { name: /QR Ph/ })).toBeOnTheScreen();
+});
+
 test("disables Pay below the method's minimum", async () => {
   await renderPay(serveLoan({ amountDue: '20.00' }));
   await pressControl('button', /Over the counter/);

@@ -85,12 +85,12 @@ export const loans = {
   payoff: {
     title: 'Pay off early',
     titleWithSavings: 'Pay off and save {{savings}}',
-    today: '{{amount}} today, no penalty',
+    today: '{{amount}} today, no\u00a0penalty',
     coolingOff: '{{amount}} today. Cooling-off lasts until {{date}}.',
   },
   installment: {
     paidOn: 'Paid {{date}}',
-    cashback: '{{amount}} cashback',
+    cashback: '{{amount}}\u00a0cashback',
     partPaid: '{{amount}} already paid',
   },
   terms: {
@@ -113,7 +113,7 @@ export const loans = {
       '{{lenderName}} certifies that {{borrowerName}} has paid this loan in full and owes nothing more on it.',
     loan: 'Loan',
     paidOffDate: 'Fully paid on',
-    number: 'Loan number: {{loanId}}',
+    number: 'Loan number\n{{loanId}}',
     lender:
       '{{corporateName}}, {{address}} · SEC Registration No. {{secRegistrationNumber}} · Certificate of Authority No. {{certificateOfAuthorityNumber}}',
   },

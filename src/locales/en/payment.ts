@@ -47,7 +47,7 @@ export const payment = {
   },
   postingTime: {
     instant: 'Instant',
-    minutes: 'In minutes',
+    minutes: 'In\u00a0minutes',
     three_banking_days: 'Up to 3 banking days',
   },
   methods: {
@@ -55,9 +55,9 @@ export const payment = {
     choose: 'Choose a way to pay',
     search: 'Find a way to pay',
     noMatchTitle: 'No match',
-    noMatchMessage:
-      'Check the spelling, or use QR Ph. It works with any bank or e-wallet app.',
-    lastUsed: '{{name}} (last used)',
+    noMatchMessage: 'QR Ph works with any bank or e-wallet app.',
+    showQr: 'Show QR Ph',
+    lastUsed: '{{name}} (last\u00a0used)',
     range: '{{min}} to {{max}}',
     from: 'From {{min}}',
     upTo: 'Up to {{max}}',
@@ -84,7 +84,7 @@ export const payment = {
     preparingMessage:
       "This is taking longer than usual. How to pay will show here in a moment. You haven't been charged.",
     posting: {
-      instant: 'Your receipt shows here as soon as you pay.',
+      instant: 'Your receipt shows once you pay.',
       minutes:
         'It posts in minutes, or the next day from some branches. It counts from the time you paid.',
       three_banking_days:
@@ -95,7 +95,7 @@ export const payment = {
     open: 'Open {{name}}',
     openFailed: "We couldn't open {{name}}. Please try again.",
     steps: {
-      first: 'Open {{name}} with the button below.',
+      first: 'Tap “Open {{name}}” below.',
       second: 'Log in and confirm {{amount}} to Gaan.',
       third: 'Come back here for your receipt.',
     },
@@ -126,10 +126,10 @@ export const payment = {
   failure: {
     expired: {
       title: 'This payment expired',
-      message: 'Nothing reached us from {{name}} within 24 hours.',
+      message: 'Nothing reached us from {{name}} within 24\u00a0hours.',
     },
     declined: {
-      title: "This payment didn't go through",
+      title: 'This payment failed',
       message: "{{name}} couldn't complete it.",
     },
     adviceTitle: "Already paid? Don't pay again.",

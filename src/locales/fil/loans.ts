@@ -35,7 +35,7 @@ export const loans: typeof english = {
     payOffline: 'Magbayad kapag online na',
     noActive: 'Walang active na loan',
     noActiveHint: 'Dito lalabas ang mga hulugan, cash loan at Scan to Pay mo.',
-    browse: 'Tingnan ang mga tindahan',
+    browse: 'Mag-shop',
     noClosed: 'Wala pang tapos na loan',
     noClosedHint:
       'Dito mapupunta ang mga nabayaran mo na, kasama ang certificate.',
@@ -48,7 +48,7 @@ export const loans: typeof english = {
     monthlyRate: '{{rate}} kada buwan',
     schedule: 'Schedule',
     payments: 'Mga bayad',
-    seePurchases: 'Tingnan ang mga binili',
+    seePurchases: 'Mga binili mo',
     showCode: 'Ipakita ang purchase code',
     trackCash: 'Tingnan ang padala',
     getCertificate: 'Kunin ang certificate',
@@ -56,7 +56,7 @@ export const loans: typeof english = {
   },
   notices: {
     awaitingHandover: {
-      title: 'Kunin na ang item mo',
+      title: 'Kunin na ang item',
       message:
         "Ibigay sa tindahan ang purchase code mo. Wala kang babayaran sa amin hangga't wala pa ang item.",
     },
@@ -65,7 +65,7 @@ export const loans: typeof english = {
       message: 'Magsisimula lang ang hulog kapag naipadala na ito.',
     },
     openBill: {
-      title: 'Open pa ang bill na ito',
+      title: 'Open pa ang bill',
       message:
         'Madadagdag dito ang mga bibilhin mo hanggang katapusan. Puwedeng magbayad kahit kailan.',
     },
@@ -76,7 +76,7 @@ export const loans: typeof english = {
     },
     closed: {
       title: 'Bayad na lahat',
-      message: 'Wala ka nang utang sa loan na ito. Ang galing!',
+      message: 'Wala ka nang utang dito. Ang galing!',
     },
     cancelled: {
       title: 'Na-cancel ang loan na ito',
@@ -85,13 +85,13 @@ export const loans: typeof english = {
   },
   payoff: {
     title: 'Bayaran lahat',
-    titleWithSavings: 'Bayaran lahat at makatipid ng {{savings}}',
-    today: '{{amount}} ngayon, walang penalty',
+    titleWithSavings: 'Bayaran lahat, tipid ng\u00a0{{savings}}',
+    today: '{{amount}} ngayon, walang\u00a0penalty',
     coolingOff: '{{amount}} ngayon. Hanggang {{date}} lang ang presyong ito.',
   },
   installment: {
-    paidOn: 'Binayaran {{date}}',
-    cashback: '{{amount}} cashback',
+    paidOn: 'Bayad {{date}}',
+    cashback: '{{amount}}\u00a0cashback',
     partPaid: '{{amount}} ang naibayad na',
   },
   terms: {
@@ -114,7 +114,7 @@ export const loans: typeof english = {
       'Patunay ito mula sa {{lenderName}} na fully paid na si {{borrowerName}} at wala na siyang utang sa loan na ito.',
     loan: 'Loan',
     paidOffDate: 'Natapos noong',
-    number: 'Loan number: {{loanId}}',
+    number: 'Loan number\n{{loanId}}',
     lender:
       '{{corporateName}}, {{address}} · SEC Registration No. {{secRegistrationNumber}} · Certificate of Authority No. {{certificateOfAuthorityNumber}}',
   },

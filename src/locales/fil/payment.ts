@@ -16,7 +16,7 @@ export const payment: typeof english = {
       payoff: 'Lahat',
       other: 'Ibang halaga',
     },
-    cashbackHint: 'Magbayad hanggang {{date}} at may {{amount}} kang cashback',
+    cashbackHint: 'May {{amount}} cashback kung bayad ka na sa {{date}}',
     previewFailed: 'Hindi ma-load kung saan mapupunta ang bayad',
     outcomeUnknown:
       'Hindi pa ma-confirm ang bayad. Pindutin lang ulit ang Bayaran. Hindi ito madodoble.',
@@ -53,7 +53,7 @@ export const payment: typeof english = {
   },
   postingTime: {
     instant: 'Instant',
-    minutes: 'Minuto lang',
+    minutes: 'Minuto\u00a0lang',
     three_banking_days: 'Hanggang 3 banking days',
   },
   methods: {
@@ -61,9 +61,9 @@ export const payment: typeof english = {
     choose: 'Pumili kung paano magbabayad',
     search: 'Maghanap',
     noMatchTitle: 'Walang nahanap',
-    noMatchMessage:
-      'I-check ang spelling, o gamitin ang QR Ph. Gumagana ito sa kahit anong bank o e-wallet app.',
-    lastUsed: '{{name}} (huling ginamit)',
+    noMatchMessage: 'Puwede ang QR Ph sa kahit anong bank o e-wallet.',
+    showQr: 'Ipakita ang QR Ph',
+    lastUsed: '{{name}} (huling\u00a0gamit)',
     range: '{{min}}–{{max}}',
     from: '{{min}} pataas',
     upTo: 'Hanggang {{max}}',
@@ -90,7 +90,7 @@ export const payment: typeof english = {
     preparingMessage:
       'Medyo natatagalan. Lalabas dito maya-maya kung paano magbayad. Wala pang nababawas sa iyo.',
     posting: {
-      instant: 'Lalabas dito ang resibo mo pagkabayad mo.',
+      instant: 'Lalabas ang resibo pagkabayad mo.',
       minutes:
         'Papasok ito sa loob ng ilang minuto, o kinabukasan sa ilang branch. Ang petsa ng pagbayad mo ang susundin.',
       three_banking_days:
@@ -101,7 +101,7 @@ export const payment: typeof english = {
     open: 'Buksan ang {{name}}',
     openFailed: 'Hindi mabuksan ang {{name}}. Pakisubukan ulit.',
     steps: {
-      first: 'Buksan ang {{name}} gamit ang button sa ibaba.',
+      first: 'Pindutin ang “Buksan ang {{name}}”.',
       second: 'Mag-log in at i-confirm ang {{amount}} para sa Gaan.',
       third: 'Bumalik dito para sa resibo mo.',
     },
@@ -134,7 +134,7 @@ export const payment: typeof english = {
   },
   failure: {
     expired: {
-      title: 'Nag-expire ang bayad na ito',
+      title: 'Nag-expire ang bayad',
       message: 'Walang pumasok mula sa {{name}} sa loob ng 24 oras.',
     },
     declined: {
@@ -171,6 +171,6 @@ export const payment: typeof english = {
     declined: 'Hindi natuloy · {{date}}',
     showMore: 'Tingnan ang iba pa',
     emptyTitle: 'Wala pang bayad',
-    emptyMessage: 'Lalabas dito ang bawat bayad at ang resibo nito.',
+    emptyMessage: 'Dito lalabas ang mga resibo mo.',
   },
 };

@@ -1,4 +1,3 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../hooks';
 import type { Schemas } from '../../../types';
@@ -16,12 +15,7 @@ export function NextPaymentFooter({ payment, onPay }: NextPaymentFooterProps) {
   const title = useLoanTitle()(payment);
   if (!useIsOnline()) {
     return (
-      <Button
-        icon={WifiOff}
-        label={t('loans.list.payOffline')}
-        isDisabled
-        onPress={onPay}
-      />
+      <Button label={t('loans.list.payOffline')} isDisabled onPress={onPay} />
     );
   }
   return (

@@ -47,6 +47,8 @@ export function MethodSheet({
           illustration="noResults"
           title={t('payment.methods.noMatchTitle')}
           message={t('payment.methods.noMatchMessage')}
+          actionLabel={t('payment.methods.showQr')}
+          onAction={() => setSearchText(t('payment.groups.qr'))}
         />
       ) : (
         <Stack role="radiogroup" aria-label={title}>

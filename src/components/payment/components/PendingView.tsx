@@ -76,13 +76,13 @@ export function PendingView({ payment, qrCodeRef }: PendingViewProps) {
               t(`payment.${mode}.steps.${step}`, { name, amount })
             )}
           />
+          <Notice
+            message={t(`payment.pending.posting.${payment.postingTime}`)}
+          />
           {/* At a counter, this is the main action and is in the footer. */}
           {mode !== 'counter' && (
             <AlreadyPaidButton paymentId={payment.id} variant="secondary" />
           )}
-          <Notice
-            message={t(`payment.pending.posting.${payment.postingTime}`)}
-          />
         </>
       ) : (
         <Notice

@@ -1,6 +1,6 @@
 export const flexiErrors = {
   flexi_overdue: 'Pay what is overdue to use Flexi',
-  flexi_bill_open: "Flexi opens when this bill's month ends",
+  flexi_bill_open: 'No Flexi on an open bill',
   flexi_used_recently: 'You can use Flexi once every 3 months on each loan',
   flexi_option_unavailable: "This loan doesn't have that Flexi option",
   flexi_loan_changed:
