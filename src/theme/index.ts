@@ -2,9 +2,9 @@ export { useTheme } from 'styled-components/native';
 export { artworkColors, getToneColorName } from './colors';
 export type { ColorName, Tone } from './colors';
 export {
-  createFooterTheme,
   createHeroTheme,
   createNavigationTheme,
+  createPinnedTheme,
   createSheetTheme,
   createTheme,
 } from './theme';

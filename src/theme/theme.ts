@@ -12,7 +12,7 @@ export type ColorScheme = 'dark' | 'light';
 
 const LARGE_TEXT_THRESHOLD = 1.3;
 const MAX_TEXT_SCALE = 2;
-const MAX_FOOTER_TEXT_SCALE = 1.5;
+const MAX_PINNED_TEXT_SCALE = 1.5;
 
 const metrics = {
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, screen: 20 },
@@ -53,9 +53,9 @@ export function createHeroTheme(theme: Theme): Theme {
   return { ...theme, colors: heroColors, tones: createTones(heroColors, true) };
 }
 
-/** Caps the text size, so that a pinned footer leaves room for the content above it. */
-export function createFooterTheme(theme: Theme): Theme {
-  return { ...theme, maxTextScale: MAX_FOOTER_TEXT_SCALE };
+/** Caps the text size, so that a pinned subheader or footer leaves room for the content. */
+export function createPinnedTheme(theme: Theme): Theme {
+  return { ...theme, maxTextScale: MAX_PINNED_TEXT_SCALE };
 }
 
 /** Recolours `theme` so that cards and fields stay visible inside a sheet. */

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
-import { createFooterTheme, useTheme } from '../../../theme';
+import { createPinnedTheme, useTheme } from '../../../theme';
 import { useRefreshControl, type RefreshProps } from './useRefreshControl';
 import { SCROLL_TAB_INDEX } from './scrolling';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -43,7 +43,7 @@ export function Screen({
 }: ScreenProps) {
   const theme = useTheme();
   const { colors, sizes, spacing } = theme;
-  const footerTheme = useMemo(() => createFooterTheme(theme), [theme]);
+  const pinnedTheme = useMemo(() => createPinnedTheme(theme), [theme]);
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = useRefreshControl({ onRefresh, isRefreshing });
@@ -82,9 +82,11 @@ export function Screen({
           </View>
         )}
         {subheader && (
-          <Stack style={[paddedColumn, { paddingVertical: spacing.sm }]}>
-            {subheader}
-          </Stack>
+          <ThemeProvider theme={pinnedTheme}>
+            <Stack style={[paddedColumn, { paddingVertical: spacing.sm }]}>
+              {subheader}
+            </Stack>
+          </ThemeProvider>
         )}
         {isScrollable ? (
           <ScrollView
@@ -108,7 +110,7 @@ export function Screen({
           <View style={[column, { flex: 1 }]}>{children}</View>
         )}
         {footer && (
-          <ThemeProvider theme={footerTheme}>
+          <ThemeProvider theme={pinnedTheme}>
             <Divider />
             <Stack
               gap={spacing.sm}

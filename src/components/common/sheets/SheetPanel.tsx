@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
-import { useTheme } from '../../../theme';
+import styled, { ThemeProvider } from 'styled-components/native';
+import { createPinnedTheme, useTheme } from '../../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { HAS_NATIVE_DRIVER } from '../hooks/useReducedMotion';
 import { SCROLL_TAB_INDEX } from '../layout/scrolling';
@@ -36,7 +36,9 @@ export function SheetPanel({
   children,
 }: SheetPanelProps) {
   const { t } = useTranslation();
-  const { colors, radii, sizes, spacing } = useTheme();
+  const theme = useTheme();
+  const { colors, radii, sizes, spacing } = theme;
+  const pinnedTheme = useMemo(() => createPinnedTheme(theme), [theme]);
   const insets = useSafeAreaInsets();
   const [dragOffset] = useState(() => new Animated.Value(0));
 
@@ -120,7 +122,7 @@ export function SheetPanel({
             paddingTop: children ? spacing.lg : spacing.sm,
           }}
         >
-          {footer}
+          <ThemeProvider theme={pinnedTheme}>{footer}</ThemeProvider>
         </Stack>
       )}
     </Animated.View>
