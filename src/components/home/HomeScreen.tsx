@@ -10,13 +10,11 @@ import {
   IconButton,
   Row,
   Screen,
-  SkeletonCard,
-  SkeletonHero,
-  SkeletonList,
   Touchable,
 } from '../common';
 import { OfflineNotice, QueryContent } from '../data';
 import { HomeContent } from './components/HomeContent';
+import { HomeSkeleton } from './components/HomeSkeleton';
 import { QueryPreloader } from './components/QueryPreloader';
 import { useAccountQuery } from './hooks/useAccountQuery';
 
@@ -52,7 +50,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
           <Touchable
             accessibilityLabel={t('home.profile', { initials })}
             onPress={() => navigation.navigate('Profile')}
-            style={{ padding: 4 }}
+            style={{ padding: 4, marginRight: -4 }}
           >
             <Avatar initials={initials} />
           </Touchable>
@@ -61,16 +59,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
       {...refresh}
     >
       <OfflineNotice query={account} />
-      <QueryContent
-        query={account}
-        skeleton={
-          <>
-            <SkeletonHero />
-            <SkeletonCard />
-            <SkeletonList rowCount={3} />
-          </>
-        }
-      >
+      <QueryContent query={account} skeleton={<HomeSkeleton />}>
         {(data) => <HomeContent account={data} />}
       </QueryContent>
       <Deferred>

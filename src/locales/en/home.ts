@@ -27,7 +27,7 @@ export const home = {
     shop: 'Buy on installment',
     shopHint: 'At a partner store, some at 0%',
     cash: 'Borrow cash',
-    cashHint: 'Sent to your bank or e-wallet',
+    cashHint: 'To your e-wallet or bank',
   },
   creditLine: {
     title: 'Credit line',

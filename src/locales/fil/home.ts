@@ -8,11 +8,11 @@ export const home: typeof english = {
   onTimeCount: '{{streak}} on time',
   limit: {
     available: 'Puwede pang gamitin',
-    used: '{{amount}} ang nagamit',
+    used: '{{amount}} nagamit',
     total: '{{amount}} limit',
   },
   actions: {
-    shop: 'Mamili',
+    shop: 'Shop',
     cash: 'Cash',
     scan: 'Scan to Pay',
   },
@@ -28,9 +28,9 @@ export const home: typeof english = {
     apply: 'Mag-apply ng loan',
     choose: 'Ano ang kailangan mo?',
     shop: 'Bumili nang hulugan',
-    shopHint: 'Sa partner na tindahan, may 0% din',
+    shopHint: 'Sa tindahan, may mga 0%',
     cash: 'Humiram ng cash',
-    cashHint: 'Diretso sa bank o e-wallet mo',
+    cashHint: 'Sa e-wallet o bank mo',
   },
   creditLine: {
     title: 'Credit line',

@@ -34,11 +34,17 @@ export function HomeContent({ account }: HomeContentProps) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const isOnline = useIsOnline();
+  const { nextPayment, businessDate } = account;
+  const isOverdue = !!nextPayment && nextPayment.dueDate < businessDate;
+  const paymentCard = nextPayment && (
+    <NextPaymentCard payment={nextPayment} businessDate={businessDate} />
+  );
 
   return (
     <>
       <LimitCard account={account} />
       <BorrowingBlockNotice block={account.borrowingBlock} />
+      {isOverdue && paymentCard}
       <TileRow>
         <ActionTile
           icon={ShoppingBag}
@@ -57,12 +63,7 @@ export function HomeContent({ account }: HomeContentProps) {
           onPress={() => navigation.navigate('Scan')}
         />
       </TileRow>
-      {account.nextPayment && (
-        <NextPaymentCard
-          payment={account.nextPayment}
-          businessDate={account.businessDate}
-        />
-      )}
+      {!isOverdue && paymentCard}
       {!account.hasLoans && <NoLoansCard />}
       <TileRow>
         <StatTile
@@ -80,7 +81,7 @@ export function HomeContent({ account }: HomeContentProps) {
         />
       </TileRow>
       <Deferred>
-        {account.nextPayment && <ReminderPermissionCard />}
+        {nextPayment && <ReminderPermissionCard />}
         <OfferList />
         <ListCard>
           <ListRow

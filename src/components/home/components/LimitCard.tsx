@@ -34,11 +34,11 @@ export function LimitCard({ account }: LimitCardProps) {
           ratio={calculateRatio(availableCredit, creditLimit)}
           label={t('home.limit.available')}
         />
-        <Row justify="space-between" gap={4} isWrapping>
-          <Text variant="caption" color="textSecondary">
+        <Row justify="space-between" gap={4} isWrapping stacksOnLargeText>
+          <Text variant="caption" color="textSecondary" align="center">
             {t('home.limit.used', { amount: formatPesoShort(usedCredit) })}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" align="center">
             {t('home.limit.total', { amount: formatPesoShort(creditLimit) })}
           </Text>
         </Row>

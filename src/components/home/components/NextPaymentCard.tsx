@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useIsOnline } from '../../../hooks';
+import { useTheme } from '../../../theme';
 import type { Schemas } from '../../../types';
 import { formatPeso, useDateFormatter } from '../../../utils';
 import { Badge, Button, Card, Row, Text, Touchable } from '../../common';
@@ -10,6 +12,9 @@ interface NextPaymentCardProps {
   payment: Schemas['NextPayment'];
   businessDate: string;
 }
+
+/** The narrowest screen on which the full heading fits beside its badge. */
+const FULL_HEADING_MIN_WIDTH = 375;
 
 export function NextPaymentCard({
   payment,
@@ -21,19 +26,21 @@ export function NextPaymentCard({
   const isOnline = useIsOnline();
   const title = useLoanTitle()(payment);
   const dueLabel = useDueLabel()(payment.dueDate, businessDate);
+  const { totalTextScale } = useTheme();
+  const { width } = useWindowDimensions();
   const { loanId, seq, termMonths } = payment;
+  const upcomingKey =
+    width < FULL_HEADING_MIN_WIDTH * totalTextScale
+      ? 'loans.list.next'
+      : 'home.nextPayment.title';
 
   return (
     <Card gap={8}>
       <Row justify="space-between" gap={6} isWrapping>
         <Text variant="bodySmall" color="textSecondary">
           {t(
-            payment.dueDate < businessDate
-              ? 'loans.list.wasDue'
-              : 'home.nextPayment.title',
-            {
-              date: formatShortDate(payment.dueDate),
-            }
+            payment.dueDate < businessDate ? 'loans.list.wasDue' : upcomingKey,
+            { date: formatShortDate(payment.dueDate) }
           )}
         </Text>
         <Badge {...dueLabel} />
