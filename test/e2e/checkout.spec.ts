@@ -1,11 +1,20 @@
 import type { Schemas } from '../../src/types/index.ts';
-import { acceptShownQuote } from './support/borrowing.ts';
-import { expect, test } from './support/index.ts';
+import { acceptShownQuote, openPurchaseQuote } from './support/borrowing.ts';
+import { expect, test, type AppDriver } from './support/index.ts';
 import {
   acceptStoreRequest,
   createCashier,
   startSale,
 } from './support/scan.ts';
+
+const ONLINE_STORE_NAME = 'Dunong Computers';
+
+async function redeemTypedCode(cashierApp: AppDriver, code: string) {
+  await cashierApp.openTab('Redeem');
+  await cashierApp.getButton('Type the code').click();
+  await cashierApp.getField('Code').fill(code);
+  await cashierApp.getButton('Continue').click();
+}
 
 test('a cashier and a borrower complete a sale on two phones', async ({
   app: cashierApp,
@@ -35,6 +44,42 @@ test('a cashier and a borrower complete a sale on two phones', async ({
   await expect(borrowerApp.getButton('View my loan')).toBeVisible();
 });
 
+test("an online store's dispatch starts the borrower's loan", async ({
+  app: borrowerApp,
+  createApp,
+  server,
+}) => {
+  // With autoSettle, the dev server confirms the purchase instead of the cashier.
+  await server.post('/dev/settings', { autoSettle: false });
+  const borrower = await server.createApprovedBorrower();
+  const deals = await server.get<{ items: Schemas['Deal'][] }>(
+    '/deals',
+    borrower.token
+  );
+  const deal = deals.items.find(
+    ({ storeName }) => storeName === ONLINE_STORE_NAME
+  );
+  const cashier = await server.post<{ token: string }>('/dev/staff', {
+    role: 'cashier',
+    storeId: deal?.storeId,
+  });
+  await borrowerApp.openSignedIn(borrower);
+  await openPurchaseQuote(borrowerApp, ONLINE_STORE_NAME, '20,000');
+  await acceptShownQuote(borrowerApp, borrower);
+  const code = await borrowerApp
+    .getText(/^[0-9A-Z]{4}-[0-9A-Z]{4}$/)
+    .innerText();
+
+  const cashierApp = await createApp({ width: 390, height: 844 });
+  await cashierApp.openSignedIn(cashier);
+  await redeemTypedCode(cashierApp, code);
+  await cashierApp.getButton('Confirm dispatch').click();
+  await cashierApp.getButton('Yes, dispatched').click();
+
+  await expect(cashierApp.getText('Item dispatched')).toBeVisible();
+  await expect(borrowerApp.getButton('View my loan')).toBeVisible();
+});
+
 test('a return found by its code shows the refund on both phones', async ({
   app: cashierApp,
   createApp,
@@ -59,10 +104,7 @@ test('a return found by its code shows the refund on both phones', async ({
   });
 
   await cashierApp.openSignedIn(cashier);
-  await cashierApp.openTab('Redeem');
-  await cashierApp.getButton('Type the code').click();
-  await cashierApp.getField('Code').fill(code.toLowerCase());
-  await cashierApp.getButton('Continue').click();
+  await redeemTypedCode(cashierApp, code.toLowerCase());
   await cashierApp.getButton('Record a return').click();
   await cashierApp.getButton('Yes, record it').click();
 

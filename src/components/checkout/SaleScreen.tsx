@@ -1,22 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOfflineReason, useRefresh } from '../../hooks';
+import { useRefresh } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
-import type { Schemas } from '../../types';
 import {
-  Button,
   Confetti,
   Notice,
   Screen,
-  SkeletonCard,
   SkeletonHero,
+  SkeletonList,
 } from '../common';
 import { OfflineNotice, QueryContent } from '../data';
 import { SaleActionSheet, type SaleAction } from './components/SaleActionSheet';
+import { SaleMainButton, SaleReversalButton } from './components/SaleButtons';
 import { SaleDetails } from './components/SaleDetails';
 import { StoreName } from './components/StoreName';
 import { useSaleQuery } from './hooks/useSaleQueries';
-import { isAwaitingCustomer } from './utils/saleStatus';
 
 export function SaleScreen({ navigation, route }: ScreenProps<'Sale'>) {
   const { saleId, isRepeatRedemption } = route.params;
@@ -41,7 +39,7 @@ export function SaleScreen({ navigation, route }: ScreenProps<'Sale'>) {
       {...refresh}
       footer={
         sale && (
-          <SaleButtons
+          <SaleMainButton
             sale={sale}
             onAction={handleAction}
             onDone={navigation.goBack}
@@ -58,7 +56,7 @@ export function SaleScreen({ navigation, route }: ScreenProps<'Sale'>) {
         skeleton={
           <>
             <SkeletonHero />
-            <SkeletonCard />
+            <SkeletonList rowCount={3} />
           </>
         }
       >
@@ -70,6 +68,7 @@ export function SaleScreen({ navigation, route }: ScreenProps<'Sale'>) {
           />
         )}
       </QueryContent>
+      {sale && <SaleReversalButton sale={sale} onAction={handleAction} />}
       {action === 'handover' && sale?.status === 'handed_over' && <Confetti />}
       {sale && (
         <SaleActionSheet
@@ -80,40 +79,5 @@ export function SaleScreen({ navigation, route }: ScreenProps<'Sale'>) {
         />
       )}
     </Screen>
-  );
-}
-
-interface SaleButtonsProps {
-  sale: Schemas['Sale'];
-  onAction: (action: SaleAction) => void;
-  onDone: () => void;
-}
-
-function SaleButtons({ sale, onAction, onDone }: SaleButtonsProps) {
-  const { t } = useTranslation();
-  const offlineReason = useOfflineReason();
-  const isAccepted = sale.status === 'accepted';
-  const isOpen = isAccepted || isAwaitingCustomer(sale);
-  return (
-    <>
-      {isAccepted && (
-        <Button
-          label={t(
-            `checkout.${sale.isDispatch ? 'dispatch' : 'handover'}.action`
-          )}
-          disabledReason={offlineReason}
-          onPress={() => onAction('handover')}
-        />
-      )}
-      {!isOpen && <Button label={t('common.done')} onPress={onDone} />}
-      {(isOpen || sale.purchase?.isReturnable) && (
-        <Button
-          variant="secondary"
-          label={t(`checkout.${isOpen ? 'cancellation' : 'return'}.action`)}
-          isDisabled={offlineReason !== null}
-          onPress={() => onAction(isOpen ? 'cancellation' : 'return')}
-        />
-      )}
-    </>
   );
 }

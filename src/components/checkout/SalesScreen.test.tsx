@@ -34,3 +34,22 @@ test('offers a retry when the list fails', async () => {
   await renderScreen(SalesScreen, { server });
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
 });
+
+test("loads the day's totals on Retry after they fail", async () => {
+  const server = createTestServer().refuse(
+    'get',
+    '/checkout/summary',
+    'internal_error'
+  );
+  await renderScreen(SalesScreen, { server });
+  const retry = await screen.findByRole('button', { name: 'Retry' });
+  server.on('get', '/checkout/summary', () => ({
+    date: '2027-01-10',
+    saleCount: 1,
+    totalPrice: '11690.00',
+    totalCollected: '0.00',
+    totalNetProceeds: '11690.00',
+  }));
+  await userEvent.press(retry);
+  expect(await screen.findByText('1 completed sale')).toBeOnTheScreen();
+});

@@ -27,6 +27,13 @@ export function SalesScreen() {
   const sales = useSalesQuery(daysAgo);
   const summary = useSalesSummaryQuery(daysAgo);
   const refresh = useRefresh(sales, summary);
+  // The list and its totals load, fail and retry as one.
+  const day = {
+    data: summary.data && sales.data,
+    error: sales.error ?? summary.error,
+    isFetching: sales.isFetching || summary.isFetching,
+    refetch: () => Promise.all([sales.refetch(), summary.refetch()]),
+  };
 
   return (
     <Screen
@@ -36,7 +43,7 @@ export function SalesScreen() {
     >
       <List
         isGrouped
-        items={sales.data ?? []}
+        items={day.data ?? []}
         getKey={({ id }) => id}
         renderItem={(sale) => <SaleRow sale={sale} />}
         onEndReached={sales.loadMore}
@@ -54,7 +61,7 @@ export function SalesScreen() {
           </>
         }
         empty={
-          <QueryContent query={sales} skeleton={<SkeletonList />}>
+          <QueryContent query={day} skeleton={<SkeletonList />}>
             {() => (
               <EmptyState
                 isCompact
@@ -81,11 +88,12 @@ function SaleRow({ sale }: { sale: Schemas['Sale'] }) {
   const time = useDateFormatter().formatTime(sale.createdAt);
   return (
     <ListRow
+      isCompact
       title={sale.itemName ?? t('checkout.sale.unnamedItem')}
       subtitle={sale.customerName ? `${time} · ${sale.customerName}` : time}
       trailing={
-        <Stack gap={4} align={isLargeText ? 'flex-start' : 'flex-end'}>
-          <Text variant="bodyStrong" isTabular>
+        <Stack gap={2} align={isLargeText ? 'flex-start' : 'flex-end'}>
+          <Text variant="label" isTabular>
             {formatPeso(sale.price)}
           </Text>
           <Text

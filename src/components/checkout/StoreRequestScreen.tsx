@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage, useOfflineReason, useRefresh } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { ApiError } from '../../services/api';
+import { useTheme } from '../../theme';
 import {
   Amount,
   Button,
@@ -26,6 +27,7 @@ export function StoreRequestScreen({
   route,
 }: ScreenProps<'StoreRequest'>) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const getErrorMessage = useErrorMessage();
   const offlineReason = useOfflineReason();
   const query = useStoreRequestQuery(route.params.code);
@@ -92,6 +94,7 @@ export function StoreRequestScreen({
           <>
             <SkeletonHero />
             <SkeletonCard />
+            <SkeletonCard />
           </>
         }
       >
@@ -112,7 +115,7 @@ export function StoreRequestScreen({
             <SectionHeader title={t('checkout.request.term')} />
             <ChipRow
               label={t('checkout.request.term')}
-              layout="scroll"
+              layout={isLargeText ? 'wrap' : 'scroll'}
               options={listTerms(offers).map((term) => ({
                 value: String(term),
                 label: String(term),

@@ -41,7 +41,7 @@ export const checkout = {
   },
   redeem: {
     title: 'Redeem a code',
-    hint: "Point at the customer's purchase QR",
+    hint: "Point at the customer's QR",
   },
   statuses: {
     waiting: 'Waiting for a scan',
@@ -121,6 +121,8 @@ export const checkout = {
   },
   sales: {
     today: 'Today',
+    daysAgo_one: '{{count}} day ago',
+    daysAgo_other: '{{count}} days ago',
     previousDay: 'Previous day',
     nextDay: 'Next day',
     saleCount_one: '{{count}} completed sale',

@@ -2,7 +2,7 @@ import type { checkout as english } from '../en/checkout';
 
 export const checkout: typeof english = {
   title: 'Checkout',
-  expiresIn: '{{time}} na lang ang natitira',
+  expiresIn: 'Valid pa nang {{time}}',
   tabs: {
     newSale: 'Magbenta',
     redeem: 'I-redeem',
@@ -22,13 +22,13 @@ export const checkout: typeof english = {
     title: 'Pumili ng plan',
     term: 'Ilang buwan?',
     deals: 'Mga deal ng tindahan',
-    perMonth: '{{amount}}/buwan',
+    perMonth: '{{amount}} kada buwan',
     rate: '{{rate}} interes kada buwan',
     cheapest: 'Pinakamura',
-    dueAtStore: 'Bayad sa tindahan ngayon',
-    totalCost: 'Kabuuang gastos',
+    dueAtStore: 'Babayaran sa tindahan',
+    totalCost: 'Kabuuang babayaran',
     seePlan: 'Tingnan ang plan ko',
-    unavailable: 'Hindi na ito puwede',
+    unavailable: 'Hindi magamit ang code',
     noDeals:
       'Wala nang deal ang tindahan para sa presyong ito. Magtanong sa cashier.',
   },
@@ -40,20 +40,20 @@ export const checkout: typeof english = {
     showQr: 'Ipakita ang QR',
     guideTitle: 'Magbenta nang hulugan',
     guideMessage:
-      'I-i-scan ng customer ang QR mo at pipili ng plan. Makikita mo ang sisingilin bago mo ibigay ang item.',
+      'Mag-i-scan ng QR ang customer at pipili ng plan. Makikita mo ang sisingilin bago mo ibigay ang item.',
   },
   redeem: {
     title: 'Mag-redeem ng code',
-    hint: 'Itapat sa purchase QR ng customer',
+    hint: 'Itapat sa QR ng customer',
   },
   statuses: {
     waiting: 'Wala pang scan',
     choosing: 'Pumipili ng plan',
     accepted: 'Ibibigay na',
-    handed_over: 'Tapos na',
+    handed_over: 'Nabenta na',
     expired: 'Expired na',
-    cancelled: 'Kinansela',
-    returned: 'Isinauli',
+    cancelled: 'Na-cancel',
+    returned: 'Na-return',
   },
   steps: {
     created: 'Nagawa ang QR',
@@ -78,15 +78,15 @@ export const checkout: typeof english = {
     gaanSends: 'Ipapadala ng Gaan',
     storeOwes: 'Ibabalik ninyo sa Gaan',
     code: 'Purchase code',
-    returnUntil: 'Puwedeng isauli hanggang',
+    returnUntil: 'Puwedeng i-return hanggang',
     repeatRedemption:
       'Nagamit na dati ang code na ito. Tingnan muna ang status bago mag-release.',
   },
   handover: {
     step: 'Ibigay ang item',
     done: 'Naibigay ang item',
-    action: 'Kumpirmahing naibigay',
-    title: 'Ibibigay na ang item?',
+    action: 'Ibigay ang item',
+    title: 'Naibigay na ba?',
     message:
       'Singilin muna ng {{dueAtStore}} si {{name}}. Magpapadala ang Gaan ng {{netProceeds}} sa tindahan, at magsisimula na ang loan.',
     messageWithoutCash:
@@ -96,8 +96,8 @@ export const checkout: typeof english = {
   dispatch: {
     step: 'Ipadala ang item',
     done: 'Naipadala ang item',
-    action: 'Kumpirmahing naipadala',
-    title: 'Naipadala na ba ang item?',
+    action: 'Ipadala ang item',
+    title: 'Naipadala na ba?',
     message:
       'Siguraduhing nagbayad ng {{dueAtStore}} si {{name}}. Magpapadala ang Gaan ng {{netProceeds}} sa tindahan, at magsisimula na ang loan.',
     messageWithoutCash:
@@ -114,23 +114,25 @@ export const checkout: typeof english = {
     confirm: 'Oo, i-cancel',
   },
   return: {
-    action: 'Itala ang pagsasauli',
-    title: 'Isinasauli ang buong item?',
+    action: 'I-record ang return',
+    title: 'Ire-return ang buong item?',
     message:
       'I-refund ang {{dueAtStore}} kay {{name}}. Maka-cancel ang loan niya, at ibabalik ng tindahan sa Gaan ang {{netProceeds}}. Hindi na ito mababawi.',
     messageWithoutCash:
       'Walang ire-refund kay {{name}}. Maka-cancel ang loan niya, at ibabalik ng tindahan sa Gaan ang {{netProceeds}}. Hindi na ito mababawi.',
-    confirm: 'Oo, itala',
+    confirm: 'Oo, i-record',
   },
   sales: {
-    today: 'Ngayong araw',
+    today: 'Ngayon',
+    daysAgo_one: '{{count}} araw na',
+    daysAgo_other: '{{count}} araw na',
     previousDay: 'Nakaraang araw',
     nextDay: 'Susunod na araw',
     saleCount_one: '{{count}} natapos na benta',
     saleCount_other: '{{count}} natapos na benta',
     collected: 'Nasingil sa tindahan',
     emptyTitle: 'Walang benta sa araw na ito',
-    emptyMessage: 'Lalabas dito ang bawat QR at na-redeem na code.',
+    emptyMessage: 'Dito lalabas ang bawat benta ninyo.',
   },
   account: {
     cashier: 'Cashier',

@@ -31,6 +31,14 @@ export function DaySummary({
 }: DaySummaryProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
+  const describeDay = () => {
+    if (daysAgo === 0) {
+      return t('checkout.sales.today');
+    }
+    return summary
+      ? formatDate(summary.date)
+      : t('checkout.sales.daysAgo', { count: daysAgo });
+  };
   return (
     <Card gap={8}>
       <Row>
@@ -40,9 +48,7 @@ export function DaySummary({
           onPress={() => onChangeDay(daysAgo + 1)}
         />
         <Text variant="bodyStrong" align="center" style={{ flex: 1 }}>
-          {daysAgo === 0
-            ? t('checkout.sales.today')
-            : summary && formatDate(summary.date)}
+          {describeDay()}
         </Text>
         <IconButton
           icon={ChevronRight}
@@ -53,7 +59,13 @@ export function DaySummary({
       </Row>
       {isLoading && (
         <Skeleton>
-          <SkeletonBlock height={160} radius={12} />
+          <Stack align="center" gap={16} style={{ paddingVertical: 12 }}>
+            <SkeletonBlock width="60%" height={40} radius={12} />
+            <SkeletonBlock width="35%" />
+            <Divider />
+            <SkeletonBlock />
+            <SkeletonBlock />
+          </Stack>
         </Skeleton>
       )}
       {summary && (

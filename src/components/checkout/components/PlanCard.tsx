@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../types';
 import { formatPeso, formatRate } from '../../../utils';
-import { Badge, DetailRow, ListCard, RadioRow } from '../../common';
+import { Badge, DetailRow, ListCard, RadioRow, Row } from '../../common';
 
 interface PlanCardProps {
   plan: Schemas['Pricing'];
@@ -19,6 +19,11 @@ export function PlanCard({
   const { t } = useTranslation();
   return (
     <ListCard hasDividers={false} isSelected={isSelected}>
+      {isCheapest && (
+        <Row style={{ paddingTop: 8 }}>
+          <Badge tone="success" label={t('checkout.request.cheapest')} />
+        </Row>
+      )}
       <RadioRow
         title={t('checkout.request.perMonth', {
           amount: formatPeso(plan.monthlyInstallment),
@@ -26,11 +31,6 @@ export function PlanCard({
         subtitle={t('checkout.request.rate', {
           rate: formatRate(plan.monthlyRate),
         })}
-        trailing={
-          isCheapest && (
-            <Badge tone="success" label={t('checkout.request.cheapest')} />
-          )
-        }
         isSelected={isSelected}
         onPress={onPress}
       />
