@@ -4,6 +4,7 @@ import {
   createNamedBorrower,
   DESKTOP_VIEWPORT,
   fetchMessages,
+  sendQuestion,
   sendReply,
 } from './support/chat.ts';
 import { expect, test, type AppDriver } from './support/index.ts';
@@ -131,6 +132,24 @@ test('shows the unread badge until the thread is opened', async ({
   await expect(
     app.page.getByRole('tab', { name: 'Chat', exact: true })
   ).toBeVisible();
+});
+
+test('stays at the newest message when the text size changes', async ({
+  app,
+  server,
+}) => {
+  const borrower = await createNamedBorrower(server, 'Cora Dizon');
+  for (let index = 1; index <= 8; index += 1) {
+    await sendQuestion(server, borrower, `Question ${index} about my due date`);
+  }
+  await app.openSignedIn(borrower, CHAT_LINK);
+  const newestMessage = app.getText('Question 8 about my due date');
+  await expect(newestMessage).toBeInViewport();
+
+  await app.setDevice({ textScale: 2 });
+
+  await expect(newestMessage).toHaveCSS('font-size', '32px');
+  await expect(newestMessage).toBeInViewport();
 });
 
 test('mounts a bounded number of rows with 5,000 messages loaded', async ({

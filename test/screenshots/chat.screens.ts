@@ -62,6 +62,13 @@ defineScreens('chat', {
     await app.getButton('Send').click();
     await app.getText('Waiting for a connection').waitFor();
   },
+  'slow': async ({ app, server }) => {
+    await hangRequests(app, /\/chat\/messages$/);
+    await openEmptyChat(app, server);
+    await app.getField('Message').fill('Na-receive na po ba ang bayad ko?');
+    await app.getButton('Send').click();
+    await app.getText('Sending').waitFor();
+  },
   'refused': async ({ app, server }) => {
     await stubRequests(
       app,

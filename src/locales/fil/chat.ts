@@ -12,11 +12,11 @@ export const chat: typeof english = {
   storageFailed:
     'Hindi ito na-save. Magbawas ng laman ng phone at subukan ulit.',
   replyTime: {
-    minutes: 'Madalas {{minutes}} min ang sagot',
-    hours: 'Madalas {{hours}} oras ang sagot',
+    minutes: 'Sagot sa mga {{minutes}} min',
+    hours: 'Sagot sa mga {{hours}} oras',
   },
   status: {
-    waiting: 'Naghihintay ng koneksyon',
+    waiting: 'Naghihintay ng signal',
     sending: 'Sine-send',
     sent: 'Na-send',
     read: 'Nabasa',

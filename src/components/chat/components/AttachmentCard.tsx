@@ -3,8 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { useTheme } from '../../../theme';
 import type { Schemas } from '../../../types';
-import { formatPeso, useDateFormatter } from '../../../utils';
+import { formatPeso, getBusinessDate, useDateFormatter } from '../../../utils';
 import { Icon, IconTile, Stack, Text, Touchable } from '../../common';
 import { useLoanTitle } from '../../loans';
 
@@ -23,11 +24,12 @@ export function AttachmentCard({
   onPress,
 }: AttachmentCardProps) {
   const { t } = useTranslation();
-  const { formatInstantDate } = useDateFormatter();
+  const { isLargeText } = useTheme();
+  const { formatShortDate } = useDateFormatter();
   const getLoanTitle = useLoanTitle();
   const card = (
     <Container>
-      <IconTile icon={ICONS[kind]} size={36} />
+      {!isLargeText && <IconTile icon={ICONS[kind]} size={36} />}
       <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1 }}>
         <Text variant="label">
           {details?.kind === 'loan'
@@ -36,7 +38,7 @@ export function AttachmentCard({
         </Text>
         <Text variant="caption" color="textSecondary">
           {details
-            ? `${formatPeso(details.amount)} · ${formatInstantDate(details.createdAt)}`
+            ? `${formatPeso(details.amount)} · ${formatShortDate(getBusinessDate(details.createdAt))}`
             : t('chat.attachment.hint')}
         </Text>
       </Stack>

@@ -51,7 +51,7 @@ export function Composer({
   onClearAttachment,
 }: ComposerProps) {
   const { t } = useTranslation();
-  const { radii, spacing } = useTheme();
+  const { colors, radii, spacing } = useTheme();
   const { photos } = useServices();
   const outbox = useOutbox();
   const reportTyping = useTypingReporter(threadId);
@@ -99,7 +99,12 @@ export function Composer({
   return (
     <Stack
       gap={8}
-      style={{ paddingHorizontal: spacing.screen, paddingVertical: spacing.sm }}
+      style={{
+        paddingHorizontal: spacing.screen,
+        paddingVertical: spacing.sm,
+        borderTopWidth: photo || attachment ? 1 : 0,
+        borderColor: colors.border,
+      }}
     >
       {attachment && (
         <StagedItem

@@ -38,7 +38,7 @@ export function MessageList({
   ...rowHandlers
 }: MessageListProps) {
   const { t } = useTranslation();
-  const { spacing } = useTheme();
+  const { spacing, totalTextScale } = useTheme();
   const listRef = useRef<FlashListRef<Entry>>(null);
   const { messages, hasOlder, hasOlderFailed, loadOlder } = history;
   const peerReadSeq = useChatStatusQuery(threadId).data?.peerReadSeq ?? 0;
@@ -58,6 +58,8 @@ export function MessageList({
 
   return (
     <FlashList
+      // A new text size invalidates every row's height and the scroll offset.
+      key={totalTextScale}
       ref={listRef}
       testID="message-list"
       data={entries}
