@@ -21,6 +21,9 @@ interface Context {
 
 const LONG_NAME = "Ma. Niña Dela Cruz-O'Neil Jr.";
 const QUEUE_URL = /\/agent\/queue/;
+const SUMMARY_URL = /\/agent\/borrowers\/[\w-]+$/;
+const APPLICATION_URL = /\/application$/;
+const AUDIT_URL = /\/audit(\?|$)/;
 const MINUTE_MS = 60_000;
 
 async function openConsole({ app, server }: Context) {
@@ -53,7 +56,7 @@ async function openThread({ app, server }: Context, isColleague = false) {
   await app.getText(/it counts as on time/).waitFor();
 }
 
-async function openSummary(context: Context) {
+async function selectSearchResult(context: Context) {
   const { borrower, agent } = await createConversation(
     context.server,
     LONG_NAME
@@ -61,10 +64,14 @@ async function openSummary(context: Context) {
   await context.app.openSignedIn(agent);
   await context.app.getField('Name or number').fill(borrower.phone);
   await context.app.getButton(/Approved/).click();
+}
+
+async function openSummary(context: Context) {
+  await selectSearchResult(context);
   await context.app.getText('Recent payments').waitFor();
 }
 
-async function openReview(context: Context, isDuplicate = false) {
+async function selectReview(context: Context, isDuplicate = false) {
   const { app, server } = context;
   const createApplicant = isDuplicate
     ? createDuplicateApplicant
@@ -76,7 +83,13 @@ async function openReview(context: Context, isDuplicate = false) {
     .getButton(isDuplicate ? /Duplicate ID/ : /Low income/)
     .first()
     .click();
-  await app.page.getByRole('img', { name: 'Selfie', exact: true }).waitFor();
+}
+
+async function openReview(context: Context, isDuplicate = false) {
+  await selectReview(context, isDuplicate);
+  await context.app.page
+    .getByRole('img', { name: 'Selfie', exact: true })
+    .waitFor();
 }
 
 defineScreens(
@@ -107,6 +120,10 @@ defineScreens('agent', {
   },
   'queue-empty': async (context) => {
     await stubRequests(context.app, QUEUE_URL, { items: [], nextCursor: null });
+    await stubRequests(context.app, /\/agent\/workload$/, {
+      waitingChatCount: 0,
+      reviewCount: 0,
+    });
     await openConsole(context);
     await context.app.getText('No one is waiting').waitFor();
   },
@@ -141,7 +158,25 @@ defineScreens('agent', {
   },
   'thread': (context) => openThread(context),
   'thread-claimed': (context) => openThread(context, true),
+  'thread-offline': async (context) => {
+    await openThread(context);
+    await context.app.setDevice({ network: 'airplane' });
+  },
   'summary': openSummary,
+  'summary-loading': async (context) => {
+    await hangRequests(context.app, SUMMARY_URL);
+    await selectSearchResult(context);
+    await context.app.page.getByLabel('Loading').last().waitFor();
+  },
+  'summary-error': async (context) => {
+    await failRequests(context.app, SUMMARY_URL);
+    await selectSearchResult(context);
+    await context.app.getButton('Retry').waitFor();
+  },
+  'summary-offline': async (context) => {
+    await openSummary(context);
+    await context.app.setDevice({ network: 'airplane' });
+  },
   'summary-loan': async (context) => {
     await openSummary(context);
     await context.app.getButton(/Cash loan/).click();
@@ -155,10 +190,42 @@ defineScreens('agent', {
     await context.app.getButton('Audit log').click();
     await context.app.getText('Viewed the summary').waitFor();
   },
+  'audit-loading': async (context) => {
+    await hangRequests(context.app, AUDIT_URL);
+    await openSummary(context);
+    await context.app.getButton('Audit log').click();
+    await context.app.page.getByLabel('Loading').last().waitFor();
+  },
+  'audit-error': async (context) => {
+    await failRequests(context.app, AUDIT_URL);
+    await openSummary(context);
+    await context.app.getButton('Audit log').click();
+    await context.app.getButton('Retry').waitFor();
+  },
   'review': (context) => openReview(context),
+  'review-loading': async (context) => {
+    await hangRequests(context.app, APPLICATION_URL);
+    await selectReview(context);
+    await context.app.page.getByLabel('Loading').last().waitFor();
+  },
+  'review-error': async (context) => {
+    await failRequests(context.app, APPLICATION_URL);
+    await selectReview(context);
+    await context.app.getButton('Retry').waitFor();
+  },
+  'review-offline': async (context) => {
+    await openReview(context);
+    await context.app.setDevice({ network: 'airplane' });
+  },
   'review-approve': async (context) => {
     await openReview(context);
     await context.app.getButton('Approve').click();
+  },
+  'review-approve-slow': async (context) => {
+    await hangRequests(context.app, /\/application\/approve$/);
+    await openReview(context);
+    await context.app.getButton('Approve').click();
+    await context.app.getButton(/^Approve ₱/).click();
   },
   'review-reject': async (context) => {
     await openReview(context);

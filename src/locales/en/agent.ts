@@ -13,7 +13,7 @@ export const agent = {
   empty: {
     waiting: {
       title: 'No one is waiting',
-      message: 'New messages appear here as they come in.',
+      message: 'New messages appear here.',
     },
     answered: {
       title: 'No open chats',
@@ -44,7 +44,6 @@ export const agent = {
     release: 'Release',
     close: 'Close chat',
     takeOver: 'Take over',
-    takeOverHint: '{{name}} has this chat. Take over to reply instead.',
   },
   kycStatus: {
     none: "Hasn't applied",
@@ -142,6 +141,7 @@ export const agent = {
       phone: 'Mobile number',
       birthDate: 'Birth date',
       id: 'ID',
+      idNumber: 'ID number',
       residence: 'Lives in',
       location: 'Location',
       income: 'Monthly income',

@@ -16,7 +16,7 @@ export const agent: typeof english = {
   empty: {
     waiting: {
       title: 'Walang naghihintay',
-      message: 'Lalabas agad dito ang mga bagong message.',
+      message: 'Dito lalabas ang bagong message.',
     },
     answered: {
       title: 'Walang bukas na chat',
@@ -28,7 +28,7 @@ export const agent: typeof english = {
     },
   },
   search: {
-    label: 'Maghanap',
+    label: 'Pangalan o number',
     emptyTitle: 'Walang nahanap na borrower',
     emptyMessage:
       'I-type ang simula ng pangalan, o kahit unang 4 na digit ng mobile number.',
@@ -43,12 +43,10 @@ export const agent: typeof english = {
     closed: 'Sarado na',
     attachmentPreview: 'Litrato o attachment',
     claimedByMe: 'Ikaw',
-    claimedBy: 'Si {{name}} ang sumasagot',
+    claimedBy: 'Hawak ni {{name}}',
     release: 'Bitawan',
     close: 'Isara',
     takeOver: 'Ako na ang sasagot',
-    takeOverHint:
-      'Hawak ni {{name}} ang chat na ito. Kunin muna para makasagot ka.',
   },
   kycStatus: {
     none: 'Hindi pa nag-apply',
@@ -67,7 +65,7 @@ export const agent: typeof english = {
   },
   borrower: {
     title: 'Borrower',
-    open: 'Buod ng borrower',
+    open: 'Summary ng borrower',
     refresh: 'I-refresh',
     limit: 'Credit limit',
     available: 'Magagamit',
@@ -86,13 +84,13 @@ export const agent: typeof english = {
     principal: 'Presyo o halaga',
     monthlyRate: 'Interes kada buwan',
     unpaid: 'Natitirang babayaran',
-    payoff: 'Kung buong babayaran ngayon',
-    installment: '{{status}} · {{paid}} ang nabayad',
+    payoff: 'Buong bayad ngayon',
+    installment: '{{status}} · {{paid}} bayad',
     statuses: {
       active: 'Active',
       overdue: 'Overdue',
       closed: 'Bayad na lahat',
-      cancelled: 'Kinansela',
+      cancelled: 'Na-cancel',
       upcoming: 'Paparating',
       due: 'Due na',
       paid: 'Bayad na',
@@ -109,12 +107,12 @@ export const agent: typeof english = {
     },
   },
   freeze: {
-    action: 'I-freeze ang pag-utang',
+    action: 'I-freeze ang paghiram',
     message:
       'Titigil agad ang bagong loan at Scan to Pay. Makakatingin at makakabayad pa rin ang borrower.',
     confirm: 'I-freeze',
     chooseReason: 'Pumili ng dahilan',
-    done: 'Naka-freeze na ang pag-utang',
+    done: 'Naka-freeze na ang paghiram',
     reasons: {
       borrower_request: 'Hiling ng borrower',
       lost_phone: 'Nawala ang phone',
@@ -126,7 +124,7 @@ export const agent: typeof english = {
     action: 'Alisin ang freeze',
     message: 'Makakapag-loan at makaka-Scan to Pay na ulit ang borrower.',
     confirm: 'Alisin',
-    done: 'Puwede na ulit umutang',
+    done: 'Puwede na ulit humiram',
   },
   review: {
     title: 'Application',
@@ -146,12 +144,13 @@ export const agent: typeof english = {
       phone: 'Mobile number',
       birthDate: 'Birthday',
       id: 'ID',
+      idNumber: 'ID number',
       residence: 'Tirahan',
       location: 'Location',
       income: 'Kita kada buwan',
       employer: 'Pinagkakakitaan',
       grade: 'Score grade',
-      suggestedLimit: 'Mungkahing limit',
+      suggestedLimit: 'Suggested na limit',
       submitted: 'Nag-apply',
     },
     reasons: {
@@ -169,8 +168,8 @@ export const agent: typeof english = {
   approve: {
     action: 'I-approve',
     title: 'I-approve si {{name}}?',
-    message: 'Makakautang na siya agad. Hindi na ito mababawi.',
-    hint: '{{limit}} ang mungkahi ng scorecard.',
+    message: 'Makakahiram na siya agad. Hindi na ito mababawi.',
+    hint: '{{limit}} ang suggestion ng scorecard.',
     confirm: 'I-approve ang {{limit}}',
   },
   reject: {
@@ -185,7 +184,7 @@ export const agent: typeof english = {
     action: 'Ilipat ang account',
     title: 'Ilipat ang account sa bagong number?',
     message:
-      'Para lang sa nawalang SIM. Masa-sign out ang lahat ng device, at 24 oras munang walang utang at withdrawal.',
+      'Para lang sa nawalang SIM. Masa-sign out ang lahat ng device, at 24 oras munang hindi makakahiram o makaka-withdraw.',
     from: 'Lumang number',
     to: 'Bagong number',
     samePerson: 'Iisang tao ang nasa dalawang selfie',
@@ -201,7 +200,7 @@ export const agent: typeof english = {
       listed_in_queue: 'Nakita sa pila',
       listed_in_search: 'Nakita sa search',
       chat_viewed: 'Tiningnan ang chat',
-      summary_viewed: 'Tiningnan ang buod',
+      summary_viewed: 'Tiningnan ang summary',
       application_viewed: 'Tiningnan ang application',
       photo_viewed: 'Tiningnan ang litrato',
       audit_log_viewed: 'Tiningnan ang log na ito',
@@ -211,7 +210,7 @@ export const agent: typeof english = {
       application_rejected: 'Ni-reject ang application',
       phone_changed: 'Inilipat ang account sa bagong number',
       phone_transferred: 'Ibinigay ang number sa dating account',
-      borrowing_frozen: 'Ni-freeze ang pag-utang',
+      borrowing_frozen: 'Ni-freeze ang paghiram',
       borrowing_unfrozen: 'Inalis ang freeze',
     },
   },

@@ -16,10 +16,8 @@ export function ApplicationDetails({ subject }: ApplicationDetailsProps) {
     ['name', data.fullName],
     ['phone', phone && formatPhone(phone)],
     ['birthDate', formatDate(data.birthDate)],
-    [
-      'id',
-      `${t(`onboarding.idTypes.${data.idType}.name`)} ${data.idNumberMasked}`,
-    ],
+    ['id', t(`onboarding.idTypes.${data.idType}.name`)],
+    ['idNumber', data.idNumberMasked],
     [
       'residence',
       data.localityName

@@ -19,7 +19,7 @@ export function ApproveSheet({
 }: ApproveSheetProps) {
   const { t } = useTranslation();
   const { userId, personalData, suggestedLimit } = application;
-  const [text, setText] = useState(suggestedLimit);
+  const [text, setText] = useState(formatPeso(suggestedLimit).replace('₱', ''));
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const approve = useBorrowerMutation(
     userId,

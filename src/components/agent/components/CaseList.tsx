@@ -1,11 +1,12 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useRefresh } from '../../../hooks';
-import { List, SkeletonCard, Stack } from '../../common';
+import { useIsOnline, useRefresh } from '../../../hooks';
+import { List, OfflineBanner, SkeletonCard, Stack } from '../../common';
 import { QueryContent } from '../../data';
 
 interface CaseListProps<Item> {
   query: Omit<ComponentProps<typeof QueryContent>['query'], 'data'> & {
     data: Item[] | undefined;
+    dataUpdatedAt: number;
     isFetchingNextPage?: boolean;
     loadMore?: () => void;
   };
@@ -14,13 +15,14 @@ interface CaseListProps<Item> {
   empty: ReactElement;
 }
 
-/** A list of borrowers with its loading, error and empty states. */
+/** A list of borrowers with its loading, error, offline and empty states. */
 export function CaseList<Item>({
   query,
   empty,
   ...listProps
 }: CaseListProps<Item>) {
   const refresh = useRefresh(query);
+  const isOnline = useIsOnline();
   const skeleton = (
     <Stack>
       <SkeletonCard />
@@ -33,6 +35,7 @@ export function CaseList<Item>({
       {...listProps}
       {...refresh}
       items={query.data ?? []}
+      header={!isOnline && <OfflineBanner updatedAt={query.dataUpdatedAt} />}
       empty={
         <QueryContent query={query} skeleton={skeleton}>
           {() => empty}

@@ -1,8 +1,9 @@
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Schemas } from '../../../types';
-import { ChipRow, ListRow, useToast } from '../../common';
+import { ListCard, ListRow, RadioRow, useToast } from '../../common';
 import { useBorrowerMutation } from '../hooks/useBorrowerQueries';
 import { DecisionSheet } from './DecisionSheet';
 
@@ -69,16 +70,18 @@ export function FreezeRow({ borrowerId, isFrozen }: FreezeRowProps) {
         }
         onClose={handleClose}
       >
-        <ChipRow
-          layout="center"
-          label={t('agent.freeze.chooseReason')}
-          options={REASONS.map((value) => ({
-            value,
-            label: t(`agent.freeze.reasons.${value}`),
-          }))}
-          value={reason}
-          onChange={setReason}
-        />
+        <View role="radiogroup" aria-label={t('agent.freeze.chooseReason')}>
+          <ListCard>
+            {REASONS.map((value) => (
+              <RadioRow
+                key={value}
+                title={t(`agent.freeze.reasons.${value}`)}
+                isSelected={value === reason}
+                onPress={() => setReason(value)}
+              />
+            ))}
+          </ListCard>
+        </View>
       </DecisionSheet>
       <DecisionSheet
         isVisible={openSheet === 'unfreeze'}

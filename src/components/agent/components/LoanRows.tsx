@@ -1,9 +1,11 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../types';
 import { formatPeso, formatRate, useDateFormatter } from '../../../utils';
 import {
   DetailRow,
+  Icon,
   ListCard,
   ListRow,
   SectionHeader,
@@ -115,6 +117,7 @@ export function LoanRows({ loans }: LoanRowsProps) {
             subtitle={describeLoan(loan)}
             subtitleColor={loan.status === 'overdue' ? 'danger' : undefined}
             value={formatPeso(loan.totalUnpaid)}
+            accessory={<Icon icon={ChevronRight} color="textSecondary" />}
             onPress={() => {
               setOpenLoan(loan);
               setIsVisible(true);

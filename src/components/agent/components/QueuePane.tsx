@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, SearchField, SegmentedControl } from '../../common';
-import { OfflineNotice } from '../../data';
 import { useWorkloadQuery, type QueueFilter } from '../hooks/useQueueQueries';
 import type { SelectionProps } from '../utils/selection';
 import { AccountMenu } from './AccountMenu';
@@ -30,7 +29,6 @@ export function QueuePane(selectionProps: SelectionProps) {
       isScrollable={false}
       subheader={
         <>
-          <OfflineNotice query={workload} />
           <SearchField
             label={t('agent.search.label')}
             value={searchText}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRefresh } from '../../../hooks';
+import { useIsOnline, useRefresh } from '../../../hooks';
 import type { Schemas } from '../../../types';
 import { formatPeso } from '../../../utils';
 import {
@@ -9,7 +9,8 @@ import {
   Notice,
   Row,
   Screen,
-  SkeletonHero,
+  Skeleton,
+  SkeletonBlock,
   SkeletonList,
 } from '../../common';
 import { OfflineNotice, QueryContent } from '../../data';
@@ -55,6 +56,7 @@ function OutcomeNotice({ applicant }: { applicant: Schemas['ReviewSubject'] }) {
 
 export function ReviewPane({ borrowerId, onBack }: ReviewPaneProps) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const review = useReviewQuery(borrowerId);
   const refresh = useRefresh(review);
   const [openSheet, setOpenSheet] = useState<
@@ -73,7 +75,13 @@ export function ReviewPane({ borrowerId, onBack }: ReviewPaneProps) {
   });
   const skeleton = (
     <>
-      <SkeletonHero />
+      <Skeleton>
+        <SkeletonBlock width={96} height={24} radius={12} />
+        <Row justify="space-between" gap={0}>
+          <SkeletonBlock width="48%" height={168} radius={16} />
+          <SkeletonBlock width="48%" height={168} radius={16} />
+        </Row>
+      </Skeleton>
       <SkeletonList />
     </>
   );
@@ -91,11 +99,13 @@ export function ReviewPane({ borrowerId, onBack }: ReviewPaneProps) {
               flex={1}
               variant="danger"
               label={t('agent.reject.action')}
+              isDisabled={!isOnline}
               onPress={() => setOpenSheet('reject')}
             />
             <Button
               flex={1.5}
               label={t(`agent.${acceptance}.action`)}
+              isDisabled={!isOnline}
               onPress={() => setOpenSheet(acceptance)}
             />
           </Row>

@@ -6,19 +6,12 @@ import {
   useOfflineReason,
 } from '../../../hooks';
 import { ChatThread } from '../../chat';
-import {
-  Button,
-  Notice,
-  Row,
-  Screen,
-  Stack,
-  TextLink,
-  useToast,
-} from '../../common';
+import { Button, Divider, Row, Screen, TextLink, useToast } from '../../common';
 import { OfflineNotice } from '../../data';
 import { useBorrowerName } from '../hooks/useBorrowerName';
 import {
   useBorrowerMutation,
+  useRefreshOverviewOnMessage,
   useThreadSummaryQuery,
 } from '../hooks/useBorrowerQueries';
 import { OverviewButton } from './OverviewButton';
@@ -39,6 +32,7 @@ export function ThreadPane({ borrowerId, onBack }: ThreadPaneProps) {
   const isOnline = useIsOnline();
   const offlineReason = useOfflineReason();
   const { data: thread, dataUpdatedAt } = useThreadSummaryQuery(borrowerId);
+  useRefreshOverviewOnMessage(borrowerId, thread);
   const takeOver = useBorrowerMutation(borrowerId, (api, params) =>
     api.POST('/agent/borrowers/{id}/thread/take-over', { params })
   );
@@ -103,31 +97,23 @@ export function ThreadPane({ borrowerId, onBack }: ThreadPaneProps) {
           )}
         </>
       }
+      footer={
+        colleague && (
+          <Button
+            variant="secondary"
+            label={t('agent.thread.takeOver')}
+            isLoading={takeOver.isPending}
+            disabledReason={offlineReason}
+            onPress={() => takeOver.mutate(undefined, { onError })}
+          />
+        )
+      }
     >
+      <Divider />
       <ChatThread
         key={borrowerId}
         threadId={borrowerId}
-        composerOverride={
-          colleague && (
-            <Stack
-              gap={8}
-              style={{ paddingHorizontal: 20, paddingVertical: 12 }}
-            >
-              <Notice
-                message={t('agent.thread.takeOverHint', {
-                  name: colleague.agentName,
-                })}
-              />
-              <Button
-                variant="secondary"
-                label={t('agent.thread.takeOver')}
-                isLoading={takeOver.isPending}
-                disabledReason={offlineReason}
-                onPress={() => takeOver.mutate(undefined, { onError })}
-              />
-            </Stack>
-          )
-        }
+        isReadOnly={!!colleague}
       />
     </Screen>
   );

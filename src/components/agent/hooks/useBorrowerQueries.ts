@@ -5,6 +5,7 @@ import {
   type QueryKey,
   type QueryMeta,
 } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { useApi, useLiveEvent, usePagedQuery } from '../../../hooks';
 import { refreshQueries, unwrap, type ApiClient } from '../../../services/api';
 import type { Schemas } from '../../../types';
@@ -31,16 +32,39 @@ function useRefreshOnQueueEvent(borrowerId: string, queryKey: QueryKey): void {
   });
 }
 
+const getOverviewKey = (id: string) => ['agent', id, 'overview'];
+
 export function useOverviewQuery(id: string) {
   const api = useApi();
   return useQuery({
-    queryKey: ['agent', id, 'overview'],
+    queryKey: getOverviewKey(id),
     queryFn: ({ signal }) =>
       unwrap(
         api.GET('/agent/borrowers/{id}', { params: { path: { id } }, signal })
       ),
     ...audited,
   });
+}
+
+/**
+ * Refetches the overview when `thread` gains a message from the borrower. It is
+ * not polled, because each fetch adds an entry to the audit log.
+ */
+export function useRefreshOverviewOnMessage(
+  id: string,
+  thread: Schemas['ThreadSummary'] | null | undefined
+): void {
+  const queryClient = useQueryClient();
+  const lastSeq = thread === null ? 0 : thread?.lastSeq;
+  const isReplyOwed = thread?.waitSeconds != null;
+  const previousSeqRef = useRef(lastSeq);
+  useEffect(() => {
+    const previousSeq = previousSeqRef.current;
+    previousSeqRef.current = lastSeq;
+    if (isReplyOwed && previousSeq !== undefined && lastSeq !== previousSeq) {
+      void refreshQueries(queryClient, { queryKey: getOverviewKey(id) });
+    }
+  }, [id, isReplyOwed, lastSeq, queryClient]);
 }
 
 export function useThreadSummaryQuery(id: string) {

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useIsOnline, useLiveEvent } from '../../../hooks';
@@ -27,8 +27,8 @@ interface ChatThreadProps {
   attachment?: AttachmentReference;
   onClearAttachment?: () => void;
   onOpenAttachment?: (attachment: AttachmentReference) => void;
-  /** Replaces the composer while the user may not write. */
-  composerOverride?: ReactNode;
+  /** Hides the composer. */
+  isReadOnly?: boolean;
 }
 
 /** The messages and the composer, for a borrower or for an agent. */
@@ -37,7 +37,7 @@ export function ChatThread({
   attachment,
   onClearAttachment,
   onOpenAttachment,
-  composerOverride,
+  isReadOnly = false,
 }: ChatThreadProps) {
   const { t } = useTranslation();
   const { spacing } = useTheme();
@@ -97,7 +97,7 @@ export function ChatThread({
           )}
         </ScrollView>
       )}
-      {composerOverride ?? (
+      {!isReadOnly && (
         <Composer
           threadId={threadId}
           attachment={attachment}
