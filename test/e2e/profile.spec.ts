@@ -36,7 +36,7 @@ test('resets a forgotten PIN with a code and the ID number', async ({
   const borrower = await server.createApprovedBorrower();
   await app.openSignedIn(borrower, PROFILE);
 
-  await app.getText('Reset a forgotten PIN').click();
+  await app.getText('Reset PIN').click();
   await app.getButton('Continue').click();
   await app.enterPin(NEW_PIN + NEW_PIN);
   await app.getField('ID number').fill(borrower.idNumber);
@@ -76,7 +76,7 @@ test('the server learns the chosen language', async ({ app, server }) => {
 test("shares a copy of the borrower's data", async ({ app, server }) => {
   await app.openSignedIn(await server.createApprovedBorrower(), PROFILE);
 
-  await app.getText('Get a copy of my data').click();
+  await app.getText('Download my data').click();
 
   await expect
     .poll(async () => JSON.stringify(await app.getActivity()))

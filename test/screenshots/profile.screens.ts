@@ -1,17 +1,14 @@
 import type { DeviceState } from '../../dev/device/deviceState.ts';
-import type {
-  AppDriver,
-  Borrower,
-  ServerDriver,
-} from '../e2e/support/index.ts';
+import type { Borrower } from '../e2e/support/index.ts';
 import { createZeroInterestLoan } from '../e2e/support/loans.ts';
 import { chooseOption } from '../e2e/support/onboarding.ts';
 import { defineScreens } from './catalogue.ts';
-
-interface Context {
-  app: AppDriver;
-  server: ServerDriver;
-}
+import {
+  defineFetchStates,
+  disconnectDevice,
+  stallRequests,
+  type Context,
+} from './requestStates.ts';
 
 type Interaction = (context: Context, borrower: Borrower) => Promise<unknown>;
 
@@ -38,16 +35,15 @@ function showScreen(
   };
 }
 
-/** Leaves the requests that match `url` unanswered. */
-function showLoading(path: string[], url: RegExp) {
-  return async (context: Context) => {
-    await context.app.page.route(url, () => undefined);
-    await showScreen(path)(context);
-  };
-}
-
 function waitForText(text: string | RegExp): Interaction {
   return ({ app }) => app.getText(text).first().waitFor();
+}
+
+function disconnectAfterText(text: string): Interaction {
+  return async ({ app }) => {
+    await app.getText(text).first().waitFor();
+    await disconnectDevice(app);
+  };
 }
 
 const addBankAccount: Interaction = async ({ app }, borrower) => {
@@ -71,7 +67,11 @@ defineScreens('profile', {
   'menu-offline': showScreen([], waitForText("You're offline"), 'airplane'),
   'sign-out': showScreen(['Sign out']),
   'details': showScreen(['Personal details'], waitForText('Liwayway Foods')),
-  'details-loading': showLoading(['Personal details'], /\/profile$/),
+  ...defineFetchStates(
+    'details',
+    /^\/profile$/,
+    showScreen(['Personal details'])
+  ),
   'details-offline': showScreen(
     ['Personal details'],
     waitForText('Retry'),
@@ -80,6 +80,15 @@ defineScreens('profile', {
   'payout-accounts': showScreen(
     ['Payout accounts', 'Add an account'],
     addBankAccount
+  ),
+  ...defineFetchStates(
+    'payout-accounts',
+    /^\/payout-accounts$/,
+    showScreen(['Payout accounts'])
+  ),
+  'payout-accounts-offline': showScreen(
+    ['Payout accounts'],
+    disconnectAfterText('GCash')
   ),
   'payout-remove': showScreen(
     ['Payout accounts', 'Add an account'],
@@ -91,19 +100,55 @@ defineScreens('profile', {
   'payout-add': showScreen(['Payout accounts', 'Add an account'], ({ app }) =>
     app.getButton('Save account').click()
   ),
-  'notifications': showScreen(['Notifications and email'], async ({ app }) => {
+  ...defineFetchStates(
+    'payout-add',
+    /^\/payout-institutions$/,
+    showScreen(['Payout accounts', 'Add an account'])
+  ),
+  'payout-add-offline': showScreen(
+    ['Payout accounts', 'Add an account'],
+    disconnectAfterText('Account number')
+  ),
+  'notifications': showScreen(['Notifications'], async ({ app }) => {
     await app.getField('Email (optional)').fill('maria@gmail');
     await app.getButton('Save').click();
     await app.getText(/^Enter an email/).waitFor();
   }),
+  ...defineFetchStates(
+    'notifications',
+    /^\/profile$/,
+    showScreen(['Notifications'])
+  ),
+  'notifications-offline': showScreen(
+    ['Notifications'],
+    disconnectAfterText('On this phone')
+  ),
   'change-pin': showScreen(['Change PIN']),
-  'reset-pin': showScreen(['Reset a forgotten PIN']),
-  'reset-pin-verify': showScreen(
-    ['Reset a forgotten PIN', 'Continue'],
-    fillResetForm
+  'change-pin-incorrect': showScreen(['Change PIN'], async ({ app }) => {
+    await app.enterPin(NEW_PIN);
+    await app.page.getByRole('alert').waitFor();
+  }),
+  'change-pin-offline': showScreen(
+    ['Change PIN'],
+    disconnectAfterText('Enter your current PIN')
+  ),
+  'change-pin-new': showScreen(['Change PIN'], async ({ app }, { pin }) => {
+    await app.enterPin(pin);
+    await app.getText('Choose a 6-digit PIN').waitFor();
+  }),
+  'reset-pin': showScreen(['Reset PIN']),
+  'reset-pin-verify': showScreen(['Reset PIN', 'Continue'], fillResetForm),
+  'reset-pin-refused': showScreen(
+    ['Reset PIN', 'Continue'],
+    async (context, borrower) => {
+      await fillResetForm(context, borrower);
+      await context.app.getField('ID number').fill('1234567890123456');
+      await context.app.getButton('Reset my PIN').click();
+      await context.app.page.getByRole('alert').waitFor();
+    }
   ),
   'reset-pin-done': showScreen(
-    ['Reset a forgotten PIN', 'Continue'],
+    ['Reset PIN', 'Continue'],
     async (context, borrower) => {
       await fillResetForm(context, borrower);
       await context.app.getButton('Reset my PIN').click();
@@ -111,16 +156,34 @@ defineScreens('profile', {
     }
   ),
   'deletion': showScreen(['Delete my data'], waitForText('If you ask today')),
+  ...defineFetchStates(
+    'deletion',
+    /^\/profile\/deletion$/,
+    showScreen(['Delete my data'])
+  ),
+  'deletion-offline': showScreen(
+    ['Delete my data'],
+    disconnectAfterText('If you ask today')
+  ),
+  'deletion-slow': showScreen(
+    ['Delete my data', 'Request deletion'],
+    async ({ app }) => {
+      await stallRequests(app, /^\/profile\/deletion$/);
+      await app.getButton('Yes, delete my data').click();
+    }
+  ),
   'deletion-requested': showScreen(
     ['Delete my data', 'Request deletion'],
     async ({ app, server }, borrower) => {
       await createZeroInterestLoan(server, borrower);
       await app.getButton('Yes, delete my data').click();
-      await app.getButton('Withdraw my request').waitFor();
+      await app.getButton('Cancel my request').waitFor();
     }
   ),
   'lender': showScreen(['Your lender'], waitForText('Corporate name')),
+  ...defineFetchStates('lender', /^\/lender$/, showScreen(['Your lender'])),
   'terms': showScreen(['Terms'], waitForText('Who you borrow from')),
-  'terms-loading': showLoading(['Terms'], /\/legal\//),
+  ...defineFetchStates('terms', /^\/legal\//, showScreen(['Terms'])),
+  'terms-offline': showScreen(['Terms'], waitForText('Retry'), 'airplane'),
   'privacy': showScreen(['Privacy Notice'], waitForText('What we collect')),
 });

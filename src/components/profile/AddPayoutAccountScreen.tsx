@@ -48,12 +48,13 @@ export function AddPayoutAccountScreen({
       title={t('profile.payout.add')}
       onBack={navigation.goBack}
       footer={
-        <Button
-          label={t('profile.payout.save')}
-          isDisabled={institutions.data === undefined}
-          disabledReason={offlineReason}
-          onPress={() => void form.handleSubmit(confirmation.open)()}
-        />
+        institutions.data && (
+          <Button
+            label={t('profile.payout.save')}
+            disabledReason={offlineReason}
+            onPress={() => void form.handleSubmit(confirmation.open)()}
+          />
+        )
       }
     >
       <FormProvider {...form}>

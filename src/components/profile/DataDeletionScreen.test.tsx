@@ -58,6 +58,6 @@ test('withdraws a request', async () => {
       requestedAt: null,
     }));
   await renderScreen(DataDeletionScreen, { server });
-  await pressButton('Withdraw my request');
-  expect(await screen.findByText('Request withdrawn')).toBeOnTheScreen();
+  await pressButton('Cancel my request');
+  expect(await screen.findByText('Request cancelled')).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useRefresh } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
-import { Notice, Screen, SkeletonList } from '../common';
+import { Notice, Screen } from '../common';
 import { OfflineNotice, QueryContent } from '../data';
 import { FactList } from './components/FactList';
+import { FactListSkeleton } from './components/FactListSkeleton';
 import { useLenderQuery } from './hooks/useLegal';
 
 const FIELDS = [
@@ -25,7 +26,10 @@ export function LenderScreen({ navigation }: ScreenProps<'Lender'>) {
       {...refresh}
     >
       <OfflineNotice query={lender} />
-      <QueryContent query={lender} skeleton={<SkeletonList />}>
+      <QueryContent
+        query={lender}
+        skeleton={<FactListSkeleton rowCount={FIELDS.length} />}
+      >
         {(data) => (
           <>
             <FactList

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,11 +21,6 @@ import {
 } from './hooks/usePayoutAccounts';
 import { describePayoutAccount } from './utils/describePayoutAccount';
 
-function formatAccount(account: Schemas['PayoutAccount']): string {
-  const unbrokenNumber = account.accountNumberMasked.replace(' ', '\u00a0');
-  return `${account.institutionName} ${unbrokenNumber}`;
-}
-
 export function PayoutAccountsScreen({
   navigation,
 }: ScreenProps<'PayoutAccounts'>) {
@@ -46,7 +40,7 @@ export function PayoutAccountsScreen({
       icon={Trash}
       color="textSecondary"
       label={t('profile.payout.removeAccount', {
-        account: formatAccount(account),
+        account: `${account.institutionName} ${account.accountNumberMasked}`,
       })}
       onPress={() => {
         removeAccount.reset();
@@ -63,7 +57,6 @@ export function PayoutAccountsScreen({
       footer={
         <Button
           label={t('profile.payout.add')}
-          icon={Plus}
           disabledReason={offlineReason}
           onPress={() => navigation.navigate('AddPayoutAccount')}
         />
@@ -74,7 +67,9 @@ export function PayoutAccountsScreen({
       <QueryContent query={accounts} skeleton={<SkeletonList rowCount={2} />}>
         {(items) => (
           <>
-            <Text color="textSecondary">{t('profile.payout.purpose')}</Text>
+            <Text variant="bodySmall" color="textSecondary">
+              {t('profile.payout.purpose')}
+            </Text>
             <ListCard>
               {items.map((account) => (
                 <ListRow
@@ -98,9 +93,7 @@ export function PayoutAccountsScreen({
         <ConfirmSheet
           isVisible={isConfirming}
           isDestructive
-          title={t('profile.payout.removeAccount', {
-            account: formatAccount(target),
-          })}
+          title={t('profile.payout.removeTitle')}
           message={t('profile.payout.removeMessage')}
           confirmLabel={t('profile.payout.remove')}
           isBusy={removeAccount.isPending}
@@ -112,7 +105,11 @@ export function PayoutAccountsScreen({
             removeAccount.mutate(target.id, { onSuccess: closeSheet })
           }
           onClose={closeSheet}
-        />
+        >
+          <ListCard>
+            <ListRow {...describePayoutAccount(target)} />
+          </ListCard>
+        </ConfirmSheet>
       )}
     </Screen>
   );

@@ -3,9 +3,10 @@ import { useRefresh } from '../../hooks';
 import { useOpenTab, type ScreenProps } from '../../navigation';
 import type { Schemas } from '../../types';
 import { formatPeso, formatPhone, useDateFormatter } from '../../utils';
-import { Notice, Screen, SkeletonList } from '../common';
+import { Notice, Screen } from '../common';
 import { OfflineNotice, QueryContent } from '../data';
 import { FactList } from './components/FactList';
+import { FactListSkeleton } from './components/FactListSkeleton';
 import { useProfileQuery } from './hooks/useProfile';
 
 export function PersonalDetailsScreen({
@@ -54,7 +55,10 @@ export function PersonalDetailsScreen({
       {...refresh}
     >
       <OfflineNotice query={profile} />
-      <QueryContent query={profile} skeleton={<SkeletonList rowCount={7} />}>
+      <QueryContent
+        query={profile}
+        skeleton={<FactListSkeleton rowCount={8} />}
+      >
         {({ phone, personalData }) => (
           <>
             <FactList

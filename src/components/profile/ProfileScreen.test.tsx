@@ -59,7 +59,7 @@ describe('Profile', () => {
         429
       ),
     });
-    await pressText('Get a copy of my data');
+    await pressText('Download my data');
     expect(await screen.findByText(en.errors.rate_limited)).toBeOnTheScreen();
   });
 
@@ -96,7 +96,7 @@ describe('Personal details', () => {
   });
 });
 
-describe('Notifications and email', () => {
+describe('Notifications', () => {
   test('sends a changed switch to the server', async () => {
     const { server } = await renderScreen(NotificationSettingsScreen);
     await pressText('On this phone');

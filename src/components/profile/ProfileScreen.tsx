@@ -31,7 +31,9 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         <Stack flex={1} gap={2}>
           <Text variant="heading">{name ?? t('profile.newUser')}</Text>
           {profile.data && (
-            <Text color="textSecondary">{formatPhone(profile.data.phone)}</Text>
+            <Text variant="bodySmall" color="textSecondary">
+              {formatPhone(profile.data.phone)}
+            </Text>
           )}
         </Stack>
       </Row>

@@ -26,8 +26,8 @@ type Stage =
 
 const FACTS = [
   { name: 'proof', icon: IdCard },
-  { name: 'devices', icon: LogOut },
   { name: 'hold', icon: Clock },
+  { name: 'devices', icon: LogOut },
 ] as const;
 
 /** The PIN is chosen first, so that the code's 5 minutes start when it is needed. */
@@ -61,7 +61,7 @@ export function ResetPinScreen({ navigation }: ScreenProps<'ResetPin'>) {
             />
           }
         >
-          <Illustration name="lock" />
+          <Illustration name="lock" width={140} />
           <ListCard>
             {FACTS.map(({ name, icon }) => (
               <ListRow

@@ -7,7 +7,7 @@ export const profile = {
   details: {
     title: 'Personal details',
     phone: 'Mobile number',
-    residence: 'Home',
+    residence: 'Lives in',
     correction: 'Something wrong or out of date? Tell us.',
   },
   payout: {
@@ -26,13 +26,14 @@ export const profile = {
     loadFailed: "We couldn't load your accounts",
     remove: 'Remove',
     removeAccount: 'Remove {{account}}',
+    removeTitle: 'Remove this account?',
     removeMessage:
-      'Money already on its way will still arrive. You can add it again with your PIN.',
+      'Money already on its way will still arrive. You can add the account again with your PIN.',
   },
   notifications: {
-    title: 'Notifications and email',
+    title: 'Notifications',
     push: 'On this phone',
-    pushDetail: 'Due dates, payments and replies',
+    pushDetail: 'Due dates and updates',
     email: 'By email',
     noEmail: 'Add your email below',
     emailLabel: 'Email (optional)',
@@ -63,7 +64,7 @@ export const profile = {
     done: 'PIN changed',
   },
   resetPin: {
-    title: 'Reset a forgotten PIN',
+    title: 'Reset PIN',
     facts: {
       proof: {
         title: 'Have your ID ready',
@@ -83,10 +84,10 @@ export const profile = {
     submit: 'Reset my PIN',
     doneTitle: 'Your new PIN is ready',
     doneMessage:
-      'You can borrow and withdraw again on {{time}}. Paying works as usual.',
+      'You can borrow and withdraw again on {{time}}. You can still pay your loans.',
   },
   appearance: {
-    title: 'Language and look',
+    title: 'Language and theme',
     language: 'Language',
     languages: {
       en: 'English',
@@ -101,7 +102,7 @@ export const profile = {
   },
   privacy: {
     title: 'Your data',
-    export: 'Get a copy of my data',
+    export: 'Download my data',
   },
   deletion: {
     title: 'Delete my data',
@@ -132,15 +133,15 @@ export const profile = {
       },
       withdraw: {
         title: 'You can change your mind',
-        detail: 'Withdraw the request any time before the data is erased.',
+        detail: 'Cancel the request any time before the data is erased.',
       },
     },
     request: 'Request deletion',
     confirmTitle: 'Delete your data?',
     confirmMessage: 'New loans and Scan to Pay stop right away.',
     confirm: 'Yes, delete my data',
-    withdraw: 'Withdraw my request',
-    withdrawn: 'Request withdrawn',
+    withdraw: 'Cancel my request',
+    withdrawn: 'Request cancelled',
   },
   legal: {
     title: 'About Gaan',

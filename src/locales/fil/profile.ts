@@ -7,36 +7,35 @@ export const profile: typeof english = {
   chat: 'Mag-chat sa amin',
   openSettings: 'Buksan ang Settings',
   details: {
-    title: 'Personal na detalye',
+    title: 'Mga detalye mo',
     phone: 'Mobile number',
     residence: 'Tirahan',
     correction: 'May mali o nagbago ba? Sabihin sa amin.',
   },
   payout: {
     title: 'Mga payout account',
-    purpose:
-      'Dito namin ipinapadala ang cash loan at ang wini-withdraw mo sa wallet.',
+    purpose: 'Dito papasok ang cash loan at withdrawal mo.',
     institution: 'Bank o e-wallet',
     number: {
       bank: 'Account number',
       ewallet: 'Mobile number ng e-wallet',
     },
     ownAccount: 'Dapat nakapangalan sa iyo ang account.',
-    add: 'Magdagdag ng account',
+    add: 'Mag-add ng account',
     save: 'I-save ang account',
-    pinMessage:
-      'Kumpirmahing puwedeng tumanggap ng pera mo ang account na ito.',
-    added: 'Naidagdag ang account',
+    pinMessage: 'Kumpirmahin na puwedeng ipadala rito ang pera mo.',
+    added: 'Na-add na ang account',
     loadFailed: 'Hindi ma-load ang mga account mo',
     remove: 'Tanggalin',
     removeAccount: 'Tanggalin ang {{account}}',
+    removeTitle: 'Tanggalin ang account?',
     removeMessage:
-      'Darating pa rin ang perang naipadala na. Puwede mo itong idagdag ulit gamit ang PIN.',
+      'Darating pa rin ang perang naipadala na. Puwede mong i-add ulit ang account gamit ang PIN mo.',
   },
   notifications: {
-    title: 'Notification at email',
+    title: 'Notifications',
     push: 'Sa phone na ito',
-    pushDetail: 'Due date, bayad, at sagot sa chat',
+    pushDetail: 'Mga due date at update',
     email: 'Sa email',
     noEmail: 'Ilagay ang email mo sa ibaba',
     emailLabel: 'Email (optional)',
@@ -44,7 +43,7 @@ export const profile: typeof english = {
     emailSaved: 'Na-save na',
   },
   security: {
-    title: 'Seguridad',
+    title: 'Security',
     biometricsMessage: 'Itatabi ang PIN mo sa secure storage ng phone na ito.',
     biometricsFailed: 'Hindi nabago ang setting. Subukan ulit.',
   },
@@ -52,51 +51,51 @@ export const profile: typeof english = {
     choose: {
       title: 'Pumili ng 6-digit na PIN',
       message:
-        'Gagamitin mo ito sa pagkumpirma ng loan at payout. Iwasan ang birthday mo.',
+        'Pangkumpirma ito ng loan at payout. Huwag gamitin ang birthday mo.',
     },
     confirm: {
       title: 'Ilagay ulit',
       message: 'Huwag ibigay ang PIN mo kahit kanino, kahit sa Gaan.',
     },
-    mismatch: 'Hindi magkapareho. Magsimula ulit.',
+    mismatch: 'Hindi magkapareho. Ulitin mo.',
   },
   changePin: {
     title: 'Palitan ang PIN',
-    currentTitle: 'Ilagay ang kasalukuyang PIN mo',
+    currentTitle: 'Ilagay ang PIN mo',
     currentMessage: 'Pagkatapos, pipili ka ng bago.',
     done: 'Napalitan na ang PIN',
   },
   resetPin: {
-    title: 'Nakalimutan ang PIN',
+    title: 'I-reset ang PIN',
     facts: {
       proof: {
         title: 'Ihanda ang ID mo',
         detail:
-          'Ite-text ka namin ng code at hihingin ang ID number na ginamit mo sa pag-apply.',
+          'Magte-text kami ng code at hihingin ang ID number na nasa application mo.',
       },
       devices: {
         title: 'Masa-sign out ang ibang phone',
-        detail: 'Ito lang ang mananatiling naka-sign in.',
+        detail: 'Dito ka na lang naka-sign in.',
       },
       hold: {
-        title: '24 oras munang walang hiram',
-        detail: 'Pati pag-withdraw. Makakabayad ka pa rin ng loan.',
+        title: '24 oras bago makahiram',
+        detail: 'Ganoon din sa withdrawal. Makakabayad ka pa rin ng loan.',
       },
     },
-    idHint: '{{idName}} ang ginamit mo sa pag-apply.',
+    idHint: '{{idName}} ang ginamit mo noon.',
     submit: 'I-reset ang PIN ko',
-    doneTitle: 'Handa na ang bago mong PIN',
+    doneTitle: 'Okay na ang bagong PIN',
     doneMessage:
-      'Makakahiram at makaka-withdraw ka ulit sa {{time}}. Tuloy pa rin ang pagbabayad.',
+      'Makakahiram at makaka-withdraw ka ulit sa {{time}}. Makakabayad ka pa rin ng loan.',
   },
   appearance: {
-    title: 'Wika at itsura',
+    title: 'Wika at theme',
     language: 'Wika',
     languages: {
       en: 'English',
       fil: 'Filipino',
     },
-    theme: 'Tema',
+    theme: 'Theme',
     themes: {
       dark: 'Dark',
       light: 'Light',
@@ -105,24 +104,24 @@ export const profile: typeof english = {
   },
   privacy: {
     title: 'Ang data mo',
-    export: 'Kumuha ng kopya ng data ko',
+    export: 'I-download ang data',
   },
   deletion: {
     title: 'Burahin ang data ko',
-    preview: 'Kung hihilingin mo ngayon',
-    requested: 'Hiniling nang burahin',
+    preview: 'Kung ngayon mo ipabubura',
+    requested: 'Na-request na ang pagbura',
     erasureDate: 'Buburahin ang data mo sa {{date}}.',
     waitsFor: {
       open_loans:
-        'Buburahin ang data mo kapag sarado na ang mga loan mo at tapos na ang 5 taong pagtatabi ng rekord.',
+        'Buburahin ang data mo kapag tapos na ang mga loan mo at ang 5 taong pagtatabi ng record.',
       pending_transfers:
-        'May bayad o payout pang hindi tapos. Itatakda ang petsa pagkatapos nito.',
+        'May bayad o payout pang hindi tapos. Malalaman ang petsa pagkatapos nito.',
       wallet_balance:
-        'Ibabalik muna sa payout account mo ang laman ng wallet. Itatakda ang petsa pagkatapos nito.',
+        'Ibabalik muna sa payout account mo ang laman ng wallet. Malalaman ang petsa pagkatapos nito.',
     },
     facts: {
       borrowing: {
-        title: 'Hihinto ang bagong loan',
+        title: 'Wala nang bagong loan',
         detail: 'Makikita at mababayaran mo pa rin ang utang mo.',
       },
       erased: {
@@ -132,27 +131,27 @@ export const profile: typeof english = {
       records: {
         title: 'Bakit 5 taon pa',
         detail:
-          'Ganoon katagal ipinatatabi ng batas ang rekord mula sa huli mong transaksyon.',
+          'Ayon sa batas, 5 taon naming itatabi ang record mula sa huli mong transaction.',
       },
       withdraw: {
         title: 'Puwede kang magbago ng isip',
         detail: 'Bawiin ang request kahit kailan bago mabura ang data.',
       },
     },
-    request: 'Hilinging burahin',
+    request: 'Ipabura ang data ko',
     confirmTitle: 'Burahin ang data mo?',
-    confirmMessage: 'Hihinto agad ang bagong loan at Scan to Pay.',
+    confirmMessage: 'Hindi ka na agad makakapag-loan o Scan to Pay.',
     confirm: 'Oo, burahin ang data ko',
-    withdraw: 'Bawiin ang request ko',
+    withdraw: 'Bawiin ang request',
     withdrawn: 'Nabawi na ang request',
   },
   legal: {
     title: 'Tungkol sa Gaan',
-    terms: 'Mga Tuntunin',
+    terms: 'Terms',
     privacy: 'Privacy Notice',
   },
   lender: {
-    title: 'Ang nagpapahiram',
+    title: 'Ang lender mo',
     fields: {
       corporateName: 'Pangalan ng kumpanya',
       secRegistrationNumber: 'SEC registration number',
@@ -161,12 +160,12 @@ export const profile: typeof english = {
       supportEmail: 'Email',
     },
     advice:
-      'Basahin ang mga tuntunin at ang disclosure statement bago tumanggap ng anumang loan.',
+      'Basahin muna ang terms at disclosure statement bago tanggapin ang loan.',
   },
   signOut: {
     title: 'Mag-sign out sa Gaan?',
     message:
-      'Mabubura ang naka-save ng Gaan sa phone na ito at hihinto rito ang mga paalala. Hindi magbabago ang mga loan mo.',
+      'Mabubura ang data ng Gaan sa phone na ito at wala nang paalala rito. Tuloy pa rin ang mga loan mo.',
     action: 'Mag-sign out',
     confirm: 'Oo, mag-sign out',
   },

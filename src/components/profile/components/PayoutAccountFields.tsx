@@ -1,7 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../types';
-import { FormSelect, FormTextField, SkeletonCard } from '../../common';
+import {
+  FormSelect,
+  FormTextField,
+  Skeleton,
+  SkeletonBlock,
+} from '../../common';
 import { QueryContent } from '../../data';
 import { useInstitutionsQuery } from '../hooks/usePayoutAccounts';
 
@@ -23,7 +28,7 @@ export function PayoutAccountFields() {
     institutions.data?.find(({ id }) => id === selectedId)?.kind ?? 'bank';
 
   return (
-    <QueryContent query={institutions} skeleton={<SkeletonCard />}>
+    <QueryContent query={institutions} skeleton={<FieldsSkeleton />}>
       {(items) => (
         <>
           <FormSelect
@@ -42,5 +47,16 @@ export function PayoutAccountFields() {
         </>
       )}
     </QueryContent>
+  );
+}
+
+function FieldsSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="35%" />
+      <SkeletonBlock height={54} radius={12} />
+      <SkeletonBlock width="35%" />
+      <SkeletonBlock height={54} radius={12} />
+    </Skeleton>
   );
 }

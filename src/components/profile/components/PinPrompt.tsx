@@ -5,6 +5,7 @@ import {
   Stack,
   Text,
   useAnnouncement,
+  useHasLimitedHeight,
   type PinPadProps,
 } from '../../common';
 
@@ -15,11 +16,12 @@ interface PinPromptProps extends PinPadProps {
 
 /** A full-screen PIN pad, with the keys at the bottom where the thumb is. */
 export function PinPrompt({ title, message, ...padProps }: PinPromptProps) {
+  const hasIcon = !useHasLimitedHeight();
   useAnnouncement(title);
   return (
     <Stack style={{ flexGrow: 1 }}>
       <Stack align="center" justify="center" gap={8} style={{ flexGrow: 1 }}>
-        <IconTile icon={LockKeyhole} size={52} />
+        {hasIcon && <IconTile icon={LockKeyhole} size={52} />}
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
