@@ -16,7 +16,7 @@ defineScreens('rewards', {
       amount: '2922.00',
     });
     await app.openSignedIn(borrower, { link: 'gaan://rewards' });
-    await app.getText('Steps to come').waitFor();
+    await app.getText('Coming to your streak').waitFor();
   },
   ...defineQueryStates(
     'rewards',

@@ -9,7 +9,7 @@ export const app: typeof english = {
     chatUnread: 'Chat, {{unreadCount}} ang hindi pa nababasa',
   },
   recovery: {
-    title: 'Nagkaproblema ang screen na ito',
+    title: 'Nagkaproblema ang screen',
     message: 'Hindi apektado ang mga loan at pera mo.',
   },
   pendingRequest: {

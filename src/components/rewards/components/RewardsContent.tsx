@@ -2,7 +2,6 @@ import Flame from 'lucide-react-native/icons/flame';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import type { Schemas } from '../../../types';
 import {
   formatPeso,
@@ -21,6 +20,7 @@ import {
   StatusIcon,
   Text,
   TileRow,
+  useIsNarrowWindow,
   type StepStatus,
 } from '../../common';
 import { useIsNewTier } from '../hooks/useIsNewTier';
@@ -29,9 +29,6 @@ import { TierCard } from './TierCard';
 interface RewardsContentProps {
   rewards: Schemas['Rewards'];
 }
-
-/** Below it, a tile has no room for both its icon and its explanation mark. */
-const MIN_TILE_ICON_WIDTH = 360;
 
 function getTierStatus(tier: number, currentTier: number): StepStatus {
   if (tier === currentTier) {
@@ -44,7 +41,7 @@ export function RewardsContent({ rewards }: RewardsContentProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const isNewTier = useIsNewTier(rewards.tier);
-  const hasTileIcons = useWindowDimensions().width >= MIN_TILE_ICON_WIDTH;
+  const hasTileIcons = !useIsNarrowWindow();
   const { nextTier, upcomingSteps } = rewards;
 
   return (
@@ -64,7 +61,7 @@ export function RewardsContent({ rewards }: RewardsContentProps) {
           tone="warning"
           term="streak"
           label={t('rewards.streak')}
-          value={String(rewards.onTimeStreak)}
+          value={t('rewards.streakCount', { streak: rewards.onTimeStreak })}
         />
         <StatTile
           icon={hasTileIcons ? Sparkles : undefined}
