@@ -1,15 +1,18 @@
-import type { AppDriver, ServerDriver } from '../e2e/support/index.ts';
+import type { Schemas } from '../../src/types/index.ts';
+import type { ServerDriver } from '../e2e/support/index.ts';
 import {
   createCreditPurchase,
   fetchSamplePayload,
   openScanner,
 } from '../e2e/support/scan.ts';
 import { defineScreens } from './catalogue.ts';
-
-interface Context {
-  app: AppDriver;
-  server: ServerDriver;
-}
+import {
+  defineFetchStates,
+  disconnectDevice,
+  failRequests,
+  stallRequests,
+  type Context,
+} from './requestStates.ts';
 
 const CORS_HEADERS = { 'access-control-allow-origin': '*' };
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -53,6 +56,32 @@ async function openCreditLine({ app, server }: Context, dayCount = 0) {
   await app.openSignedIn(borrower, { link: 'gaan://credit-line' });
 }
 
+async function openEmptyCreditLine({ app, server }: Context) {
+  const borrower = await server.createApprovedBorrower();
+  await app.openSignedIn(borrower, { link: 'gaan://credit-line' });
+}
+
+async function openPastBills(context: Context) {
+  await openEmptyCreditLine(context);
+  await context.app.getText('Past bills').click();
+}
+
+async function openCurrentBill({ app, server }: Context) {
+  const { borrower } = await createHistory(server);
+  const { bill } = await server.get<Schemas['CreditLine']>(
+    '/credit-line',
+    borrower.token
+  );
+  await app.openSignedIn(borrower, { link: `gaan://loans/${bill?.id}` });
+  await app.getText('See your purchases').click();
+}
+
+async function openReceipt({ app, server }: Context) {
+  const borrower = await server.createApprovedBorrower();
+  const purchaseId = await createCreditPurchase(server, borrower);
+  await app.openSignedIn(borrower, { link: `gaan://purchases/${purchaseId}` });
+}
+
 function describeProblem(id: string) {
   return async (context: Context) => {
     await scanSample(context, id);
@@ -77,11 +106,20 @@ defineScreens('scan', {
     { cameraPermission: 'blocked' },
     'Open Settings'
   ),
+  'camera-error': describeDevice(
+    { cameraPermission: 'unavailable' },
+    "The camera didn't start"
+  ),
   'offline': describeDevice({ network: 'airplane' }, "You're offline"),
   'rooted': describeDevice({ isRooted: true }, 'Scan to Pay is paused'),
   'scanner': async ({ app, server }) => {
     await openScanner(app, await server.createApprovedBorrower());
     await app.getButton('Turn on the flashlight').waitFor();
+  },
+  'scanner-slow': async (context) => {
+    await stallRequests(context.app, /^\/scan\/decode$/);
+    await scanSample(context, 'merchant');
+    await context.app.getText('Reading the code…').waitFor();
   },
   'personal-code': describeProblem('personal'),
   'foreign-code': describeProblem('foreign'),
@@ -102,6 +140,26 @@ defineScreens('scan', {
   },
   'pay-pin': async (context) => {
     await openPinSheet(context);
+  },
+  'pay-slow': async (context) => {
+    await stallRequests(context.app, /^\/scan\/pay$/);
+    await context.app.enterPin((await openPinSheet(context)).pin);
+  },
+  'pay-error': async (context) => {
+    await failRequests(context.app, /^\/scan\/pay$/);
+    await context.app.enterPin((await openPinSheet(context)).pin);
+    await context.app.page.getByRole('alert').waitFor();
+  },
+  'pay-offline': async (context) => {
+    await scanSample(context, 'fixed');
+    await context.app.getText('Set by the store').waitFor();
+    await disconnectDevice(context.app);
+  },
+  ...defineFetchStates('receipt', /^\/credit-line\/purchases\//, openReceipt),
+  'receipt-offline': async (context) => {
+    await openReceipt(context);
+    await context.app.getText('Paid').waitFor();
+    await disconnectDevice(context.app);
   },
   'receipt-pending': async (context) => {
     const { pin } = await openPinSheet(context);
@@ -141,28 +199,16 @@ defineScreens('scan', {
     await context.app.getText('Kape Tayo').waitFor();
     await context.app.setDevice({ network: 'airplane' });
   },
-  'credit-line-empty': async ({ app, server }) => {
-    const borrower = await server.createApprovedBorrower();
-    await app.openSignedIn(borrower, { link: 'gaan://credit-line' });
-    await app.getText('No purchases yet').waitFor();
+  'credit-line-empty': async (context) => {
+    await openEmptyCreditLine(context);
+    await context.app.getText('No purchases yet').waitFor();
   },
-  'credit-line-loading': async ({ app, server }) => {
-    await app.page.route('**/credit-line{,/**}', () => undefined);
-    const borrower = await server.createApprovedBorrower();
-    await app.openSignedIn(borrower, { link: 'gaan://credit-line' });
-    await app.getText('This month').waitFor();
+  ...defineFetchStates('credit-line', /^\/credit-line/, openEmptyCreditLine),
+  'past-bills-empty': async (context) => {
+    await openPastBills(context);
+    await context.app.getText('No past bills').waitFor();
   },
-  'credit-line-error': async ({ app, server }) => {
-    await app.page.route('**/credit-line{,/**}', (route) =>
-      route.fulfill({
-        status: 500,
-        headers: CORS_HEADERS,
-      })
-    );
-    const borrower = await server.createApprovedBorrower();
-    await app.openSignedIn(borrower, { link: 'gaan://credit-line' });
-    await app.getButton('Retry').waitFor();
-  },
+  ...defineFetchStates('past-bills', /^\/credit-line\/bills$/, openPastBills),
   'past-bills': async (context) => {
     await openCreditLine(context, 31);
     await context.app.getText('Past bills').click();
@@ -172,5 +218,11 @@ defineScreens('scan', {
     await openCreditLine(context, 50);
     await context.app.getText('See bill').click();
     await context.app.getText('Kidlat Fuel Stop').waitFor();
+  },
+  ...defineFetchStates('bill', /^\/credit-line\/purchases$/, openCurrentBill),
+  'bill-offline': async (context) => {
+    await openCurrentBill(context);
+    await context.app.getText('Kidlat Fuel Stop').waitFor();
+    await disconnectDevice(context.app);
   },
 });

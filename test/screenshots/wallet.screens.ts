@@ -1,15 +1,15 @@
-import {
-  test,
-  type AppDriver,
-  type ServerDriver,
-} from '../e2e/support/index.ts';
+import { test } from '../e2e/support/index.ts';
 import { createZeroInterestLoan, startPayment } from '../e2e/support/loans.ts';
 import { defineScreens } from './catalogue.ts';
+import {
+  defineFetchStates,
+  disconnectDevice,
+  failRequests,
+  stallRequests,
+  type Context,
+} from './requestStates.ts';
 
-interface Context {
-  app: AppDriver;
-  server: ServerDriver;
-}
+type GatewayStatus = 'pending' | 'succeeded' | 'failed';
 
 async function openWithBalance(
   { app, server }: Context,
@@ -18,7 +18,7 @@ async function openWithBalance(
 ) {
   const borrower = await server.createApprovedBorrower({ walletBalance });
   await app.openSignedIn(borrower, { link: `gaan://${path}` });
-  await app.getButton('Back').waitFor();
+  await app.getButton('Back').first().waitFor();
   return borrower;
 }
 
@@ -43,10 +43,13 @@ async function openWalletWithHistory({ app, server }: Context) {
   await app.getText('+₱9.74').waitFor();
 }
 
-async function openWithdrawal(
-  { app, server }: Context,
-  status: 'pending' | 'succeeded' | 'failed'
-) {
+async function fillCashIn(context: Context) {
+  await openWithBalance(context, 'wallet/cash-in', '0.00');
+  await context.app.page.getByRole('radio', { name: '₱2,000' }).click();
+  await context.app.getButton(/^QR Ph/).click();
+}
+
+async function openWithdrawal({ app, server }: Context, status: GatewayStatus) {
   const { token, pin } = await server.createApprovedBorrower({
     walletBalance: '2000.00',
   });
@@ -61,7 +64,11 @@ async function openWithdrawal(
     { token },
     { link: `gaan://wallet/withdrawals/${id}` }
   );
-  await app.getText('Requested').waitFor();
+}
+
+async function showWithdrawal(context: Context, status: GatewayStatus) {
+  await openWithdrawal(context, status);
+  await context.app.getText('Requested').waitFor();
 }
 
 // The gateway's switches outlive a test.
@@ -79,25 +86,27 @@ defineScreens('wallet', {
     await openWithBalance(context, 'wallet', '0.00');
     await context.app.getText('Nothing here yet').waitFor();
   },
-  'wallet-loading': async (context) => {
-    await context.app.page.route(
-      `${context.server.apiUrl}/wallet`,
-      () => undefined
-    );
-    await openWithBalance(context, 'wallet', '0.00');
+  ...defineFetchStates('wallet', /^\/wallet$/, (context) =>
+    openWithBalance(context, 'wallet', '0.00')
+  ),
+  'cash-in': fillCashIn,
+  ...defineFetchStates('cash-in', /^\/payment-methods$/, (context) =>
+    openWithBalance(context, 'wallet/cash-in', '0.00')
+  ),
+  'cash-in-offline': async (context) => {
+    await fillCashIn(context);
+    await disconnectDevice(context.app);
   },
-  'wallet-error': async (context) => {
-    await context.app.page.route(`${context.server.apiUrl}/wallet`, (route) =>
-      route.abort()
-    );
-    await openWithBalance(context, 'wallet', '0.00');
-    await context.app.getButton('Retry').waitFor();
+  'cash-in-slow': async (context) => {
+    await stallRequests(context.app, /^\/wallet\/cashin$/);
+    await fillCashIn(context);
+    await context.app.getButton('Cash in ₱2,000.00').click();
   },
-  'cash-in': async (context) => {
-    const { app } = context;
-    await openWithBalance(context, 'wallet/cash-in', '0.00');
-    await app.page.getByRole('radio', { name: '₱2,000' }).click();
-    await app.getButton(/^QR Ph/).click();
+  'cash-in-failed': async (context) => {
+    await failRequests(context.app, /^\/wallet\/cashin$/);
+    await fillCashIn(context);
+    await context.app.getButton('Cash in ₱2,000.00').click();
+    await context.app.page.getByRole('alert').waitFor();
   },
   'cash-in-invalid': async (context) => {
     const field = context.app.getField('Amount');
@@ -114,11 +123,30 @@ defineScreens('wallet', {
     await context.app.getField('Amount').fill('1,500');
     await context.app.getButton('Withdraw ₱1,500.00').click();
   },
+  ...defineFetchStates('withdraw', /^\/wallet$/, (context) =>
+    openWithBalance(context, 'wallet/withdraw', '2000.00')
+  ),
+  'withdraw-over-balance': async (context) => {
+    await openWithBalance(context, 'wallet/withdraw', '2000.00');
+    await context.app.getField('Amount').fill('150,000');
+  },
+  'withdraw-offline': async (context) => {
+    await openWithBalance(context, 'wallet/withdraw', '2000.00');
+    await context.app.getText('GCash').waitFor();
+    await disconnectDevice(context.app);
+  },
   'withdraw-empty': async (context) => {
     await openWithBalance(context, 'wallet/withdraw', '0.00');
     await context.app.getText('Nothing to withdraw').waitFor();
   },
-  'withdrawal-sending': (context) => openWithdrawal(context, 'pending'),
-  'withdrawal-sent': (context) => openWithdrawal(context, 'succeeded'),
-  'withdrawal-failed': (context) => openWithdrawal(context, 'failed'),
+  'withdrawal-sending': (context) => showWithdrawal(context, 'pending'),
+  'withdrawal-sent': (context) => showWithdrawal(context, 'succeeded'),
+  'withdrawal-failed': (context) => showWithdrawal(context, 'failed'),
+  ...defineFetchStates('withdrawal', /^\/wallet\/withdrawals\//, (context) =>
+    openWithdrawal(context, 'pending')
+  ),
+  'withdrawal-offline': async (context) => {
+    await showWithdrawal(context, 'pending');
+    await disconnectDevice(context.app);
+  },
 });

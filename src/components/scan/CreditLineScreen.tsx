@@ -33,8 +33,10 @@ export function CreditLineScreen({ navigation }: ScreenProps<'CreditLine'>) {
   const unpaidPastBill = pastBills.filter((bill) => bill.nextDueDate).at(-1);
   const currentBill = creditLine.data?.bill;
 
+  const offlineNotice = <OfflineNotice query={creditLine} />;
   const header = (
     <>
+      {offlineNotice}
       {unpaidPastBill?.billMonth && (
         <Notice
           tone={unpaidPastBill.status === 'overdue' ? 'danger' : 'warning'}
@@ -75,29 +77,29 @@ export function CreditLineScreen({ navigation }: ScreenProps<'CreditLine'>) {
       onBack={navigation.goBack}
       isScrollable={false}
       subheader={
-        <>
-          <OfflineNotice query={creditLine} />
-          <SegmentedControl
-            label={t('scan.creditLine.title')}
-            options={PERIODS.map((value) => ({
-              value,
-              label: t(`scan.creditLine.periods.${value}`),
-            }))}
-            value={period}
-            onChange={setPeriod}
-          />
-        </>
+        <SegmentedControl
+          label={t('scan.creditLine.title')}
+          options={PERIODS.map((value) => ({
+            value,
+            label: t(`scan.creditLine.periods.${value}`),
+          }))}
+          value={period}
+          onChange={setPeriod}
+        />
       }
       footer={
-        <BillAction
-          bill={period === 'thisMonth' ? currentBill : unpaidPastBill}
-        />
+        // The action depends on the bill, so it waits for the query.
+        !creditLine.isLoading && (
+          <BillAction
+            bill={period === 'thisMonth' ? currentBill : unpaidPastBill}
+          />
+        )
       }
     >
       {period === 'thisMonth' ? (
         <PurchaseList header={header} headerQuery={creditLine} />
       ) : (
-        <PastBillList />
+        <PastBillList header={offlineNotice} />
       )}
     </Screen>
   );

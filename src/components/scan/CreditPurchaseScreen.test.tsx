@@ -29,6 +29,13 @@ test('offers another scan after a refusal', async () => {
   expect(screen.getByRole('button', { name: 'Scan again' })).toBeEnabled();
 });
 
+test('shows a partial refund beside the purchase total', async () => {
+  await renderReceipt({ amount: '500.00', refundedAmount: '120.00' });
+  await screen.findByText('Partly refunded');
+  expect(screen.getByText('₱120.00')).toBeOnTheScreen();
+  expect(screen.getByText('₱500.00')).toBeOnTheScreen();
+});
+
 test('shows the part of a refund that went to the wallet', async () => {
   await renderReceipt({
     status: 'reversed',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useRefresh } from '../../hooks';
 import { useOpenTab, type ScreenProps } from '../../navigation';
-import { Button, Row, Screen, SkeletonCard, SkeletonHero } from '../common';
+import { Button, Row, Screen, SkeletonResult } from '../common';
 import { OfflineNotice, QueryContent } from '../data';
 import { PurchaseReceipt } from './components/PurchaseReceipt';
 import { useCreditPurchaseQuery } from './hooks/useCreditLineQueries';
@@ -32,7 +32,7 @@ export function CreditPurchaseScreen({
       onBack={navigation.goBack}
       {...refresh}
       footer={
-        <Row stacksOnLargeText>
+        <Row>
           <Button {...secondaryAction} variant="secondary" flex={1} />
           <Button
             label={t('common.done')}
@@ -43,15 +43,7 @@ export function CreditPurchaseScreen({
       }
     >
       <OfflineNotice query={purchase} />
-      <QueryContent
-        query={purchase}
-        skeleton={
-          <>
-            <SkeletonHero />
-            <SkeletonCard />
-          </>
-        }
-      >
+      <QueryContent query={purchase} skeleton={<SkeletonResult />}>
         {(data) => <PurchaseReceipt purchase={data} isNew={isNew} />}
       </QueryContent>
     </Screen>

@@ -17,6 +17,7 @@ import {
   Screen,
   SectionHeader,
   SkeletonList,
+  useIsNarrowWindow,
 } from '../common';
 import { QueryContent } from '../data';
 import {
@@ -41,6 +42,10 @@ export function CashInScreen({ navigation }: ScreenProps<'CashIn'>) {
   const [chosenMethodId, setChosenMethodId] =
     useState<Schemas['PaymentMethod']>();
 
+  // A narrow window fits one chip fewer on a line.
+  const suggestions = useIsNarrowWindow()
+    ? SUGGESTED_AMOUNTS.slice(0, -1)
+    : SUGGESTED_AMOUNTS;
   const methodId = chosenMethodId ?? methods.data?.lastUsed;
   const method = methods.data?.items.find(
     ({ id }) => id === methodId && id !== 'wallet'
@@ -63,24 +68,26 @@ export function CashInScreen({ navigation }: ScreenProps<'CashIn'>) {
       title={t('wallet.cashIn.title')}
       onBack={navigation.goBack}
       footer={
-        <>
-          {cashIn.error && (
-            <Notice tone="danger" message={getErrorMessage(cashIn.error)} />
-          )}
-          <Button
-            label={
-              amount
-                ? t('wallet.cashIn.submit', { amount: formatPeso(amount) })
-                : t('wallet.cashIn.title')
-            }
-            disabledReason={
-              offlineReason ??
-              (method ? limitError : t('wallet.cashIn.chooseMethod'))
-            }
-            isLoading={cashIn.isPending}
-            onPress={handleSubmit}
-          />
-        </>
+        methods.data && (
+          <>
+            {cashIn.error && (
+              <Notice tone="danger" message={getErrorMessage(cashIn.error)} />
+            )}
+            <Button
+              label={
+                amount
+                  ? t('wallet.cashIn.submit', { amount: formatPeso(amount) })
+                  : t('wallet.cashIn.title')
+              }
+              disabledReason={
+                offlineReason ??
+                (method ? limitError : t('wallet.cashIn.chooseMethod'))
+              }
+              isLoading={cashIn.isPending}
+              onPress={handleSubmit}
+            />
+          </>
+        )
       }
       {...refresh}
     >
@@ -92,7 +99,7 @@ export function CashInScreen({ navigation }: ScreenProps<'CashIn'>) {
       />
       <ChipRow
         label={t('wallet.cashIn.suggestions')}
-        options={SUGGESTED_AMOUNTS.map((value) => ({
+        options={suggestions.map((value) => ({
           value,
           label: formatPesoShort(value),
         }))}

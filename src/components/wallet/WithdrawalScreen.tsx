@@ -8,10 +8,11 @@ import {
   ListCard,
   ResultView,
   Screen,
-  SkeletonHero,
+  SkeletonResult,
 } from '../common';
 import { OfflineNotice, QueryContent } from '../data';
 import { useWithdrawalQuery } from './hooks/useWalletQueries';
+import { formatDestination } from './utils/formatDestination';
 
 const RESULT_STATUSES = {
   sending: 'pending',
@@ -45,7 +46,7 @@ export function WithdrawalScreen({
       {...refresh}
     >
       <OfflineNotice query={query} />
-      <QueryContent query={query} skeleton={<SkeletonHero />}>
+      <QueryContent query={query} skeleton={<SkeletonResult />}>
         {({
           status,
           amount,
@@ -66,8 +67,8 @@ export function WithdrawalScreen({
           >
             <ListCard hasDividers={false}>
               <DetailRow
-                label={t('wallet.withdraw.destination')}
-                value={`${institution} ${accountNumberMasked}`}
+                label={t('wallet.withdrawal.account')}
+                value={formatDestination(institution, accountNumberMasked)}
               />
               <DetailRow
                 label={t('wallet.withdrawal.requestedAt')}

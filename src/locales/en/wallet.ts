@@ -1,7 +1,7 @@
 export const wallet = {
   title: 'Wallet',
   balance: 'Wallet balance',
-  purpose: 'For your Gaan loans and bills',
+  purpose: 'For your loans and bills',
   amountLabel: 'Amount',
   autoPay: {
     title: 'Auto-pay',
@@ -59,6 +59,7 @@ export const wallet = {
         'The money is back in your wallet. Check your account details, then try again.',
     },
     nextBankingDay: 'Large amounts arrive by the next banking day.',
+    account: 'Account',
     requestedAt: 'Requested',
     tryAgain: 'Try again',
   },

@@ -3,19 +3,19 @@ import type { wallet as english } from '../en/wallet';
 export const wallet: typeof english = {
   title: 'Wallet',
   balance: 'Laman ng wallet',
-  purpose: 'Para sa mga loan at bill mo sa Gaan',
+  purpose: 'Pambayad ng loan at bill',
   amountLabel: 'Halaga',
   autoPay: {
     title: 'Auto-pay',
     on: 'Naka-on. Ibabawas sa wallet mo tuwing due date.',
     off: 'Naka-off. I-on para hindi ka mahuli sa due date.',
-    explain: 'Paano gumagana ang auto-pay',
+    explain: 'Ano ang auto-pay?',
     saveFailed: 'Hindi nabago ang auto-pay',
   },
   history: {
     title: 'History',
-    balanceAfter: 'Laman {{amount}}',
-    emptyTitle: 'Wala pang laman dito',
+    balanceAfter: 'Balance {{amount}}',
+    emptyTitle: 'Wala pang history',
     emptyMessage:
       'Mag-cash in para isang pindot lang ang bayad. Dito rin pumapasok ang cashback mo.',
     kinds: {
@@ -28,11 +28,11 @@ export const wallet: typeof english = {
   },
   cashIn: {
     title: 'Cash in',
-    submit: 'Mag-cash in ng {{amount}}',
+    submit: 'I-cash in ang {{amount}}',
     hint: 'Wala kaming dagdag na fee.',
-    suggestions: 'Mga karaniwang halaga',
+    suggestions: 'Pumili ng halaga',
     methodTitle: 'Mag-cash in gamit ang',
-    chooseMethod: 'Pumili kung paano magka-cash in',
+    chooseMethod: 'Pumili ng paraan ng cash in',
   },
   withdraw: {
     title: 'Withdraw',
@@ -44,16 +44,14 @@ export const wallet: typeof english = {
     chooseAccount: 'Pumili ng account',
     autoPayWarning:
       'Naka-on ang auto-pay. Magtira para sa susunod mong due date.',
-    pinMessage: 'I-withdraw ang {{amount}} papunta sa {{account}}',
-    emptyTitle: 'Walang mawi-withdraw',
-    emptyMessage:
-      'Walang laman ang wallet mo. Doon papasok ang cashback at mga refund.',
+    pinMessage: 'I-withdraw ang {{amount}} sa {{account}}',
+    emptyTitle: 'Wala pang laman',
+    emptyMessage: 'Sa wallet mo papasok ang cashback at mga refund.',
   },
   withdrawal: {
     sending: {
-      title: 'Ipinapadala ang pera mo',
-      message:
-        'Karaniwang isang minuto lang ito. Puwede mo nang iwan ang screen na ito.',
+      title: 'Ipinapadala na',
+      message: 'Mga isang minuto lang ito. Puwede mo nang isara ang screen.',
     },
     sent: {
       title: 'Naipadala na',
@@ -65,7 +63,8 @@ export const wallet: typeof english = {
         'Ibinalik ang pera sa wallet mo. Tingnan ang detalye ng account mo, tapos subukan ulit.',
     },
     nextBankingDay:
-      'Dumarating ang malalaking halaga sa susunod na banking day.',
+      'Kapag malaki ang halaga, darating ito sa susunod na banking day.',
+    account: 'Account',
     requestedAt: 'Petsa',
     tryAgain: 'Subukan ulit',
   },

@@ -90,6 +90,29 @@ export function SkeletonHero() {
   );
 }
 
+/** The shape of a ResultView with a card of details. */
+export function SkeletonResult() {
+  return (
+    <Stack justify="center" style={{ flexGrow: 1 }}>
+      <Skeleton>
+        <Stack align="center" gap={16} style={{ paddingVertical: 12 }}>
+          <SkeletonBlock width={112} height={112} radius={56} />
+          <SkeletonBlock width="45%" height={22} />
+          <SkeletonBlock width="60%" height={40} radius={12} />
+        </Stack>
+        <Card gap={20}>
+          {[0, 1].map((index) => (
+            <Row key={index} justify="space-between">
+              <SkeletonBlock width="25%" />
+              <SkeletonBlock width="45%" />
+            </Row>
+          ))}
+        </Card>
+      </Skeleton>
+    </Stack>
+  );
+}
+
 export function SkeletonCard() {
   return (
     <Skeleton>

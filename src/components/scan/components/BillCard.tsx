@@ -1,3 +1,4 @@
+import Decimal from 'decimal.js';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../types';
 import { calculateRatio, formatPeso, useDateFormatter } from '../../../utils';
@@ -26,14 +27,14 @@ export function BillCard({ bill }: { bill: Schemas['Loan'] }) {
   return (
     <Card padding={20}>
       <Stack gap={4} align="center">
-        <FinanceTerm
-          term="creditLine"
-          label={t('scan.bill.leftToPay', { month })}
-        />
+        <Text variant="label" align="center">
+          {t('scan.bill.month', { month })}
+        </Text>
+        <FinanceTerm term="creditLine" label={t('scan.bill.leftToPay')} />
         <Amount value={bill.totalUnpaid} />
         <Badge {...status} />
       </Stack>
-      {bill.status !== 'cancelled' && (
+      {bill.status !== 'cancelled' && new Decimal(bill.totalPaid).gt(0) && (
         <Stack gap={8}>
           <ProgressBar
             ratio={calculateRatio(bill.totalPaid, total)}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefresh } from '../../../hooks';
 import type { Schemas } from '../../../types';
@@ -9,7 +10,7 @@ import { QueryContent } from '../../data';
 import { useBillStatus } from '../hooks/useBillStatus';
 import { useCreditBillsQuery } from '../hooks/useCreditLineQueries';
 
-export function PastBillList() {
+export function PastBillList({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
   const bills = useCreditBillsQuery();
   const refresh = useRefresh(bills);
@@ -19,6 +20,7 @@ export function PastBillList() {
       items={bills.data ?? []}
       getKey={({ id }) => id}
       renderItem={(bill) => <BillRow bill={bill} />}
+      header={header}
       onEndReached={bills.loadMore}
       isLoadingMore={bills.isFetchingNextPage}
       {...refresh}

@@ -25,10 +25,12 @@ export function PurchaseReceipt({ purchase, isNew }: PurchaseReceiptProps) {
   const { t } = useTranslation();
   const { formatDateTime, formatDate } = useDateFormatter();
   const state = getPurchaseState(purchase);
+  // Under "Partly refunded", the headline figure reads as the refund.
+  const isPartlyRefunded = state === 'partlyRefunded';
   const amountRows = [
     [t('scan.storeFee'), purchase.fee],
     [t('scan.receipt.tip'), purchase.tip],
-    [t('scan.receipt.refund'), purchase.refundedAmount],
+    [t('scan.receipt.total'), isPartlyRefunded ? purchase.amount : '0'],
     [t('scan.receipt.walletRefund'), purchase.walletRefundAmount],
   ] as const;
 
@@ -36,7 +38,7 @@ export function PurchaseReceipt({ purchase, isNew }: PurchaseReceiptProps) {
     <ResultView
       status={RESULT_STATUSES[state]}
       title={t(`scan.receipt.titles.${state}`)}
-      amount={purchase.amount}
+      amount={isPartlyRefunded ? purchase.refundedAmount : purchase.amount}
       message={
         state === 'paid' && isNew
           ? t('scan.receipt.showCashier')

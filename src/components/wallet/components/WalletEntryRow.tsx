@@ -9,7 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../../theme';
 import type { Schemas } from '../../../types';
 import { formatPeso, formatPesoSigned, useDateFormatter } from '../../../utils';
-import { IconTile, ListRow, Stack, Text } from '../../common';
+import {
+  IconTile,
+  ListRow,
+  Stack,
+  Text,
+  useIsNarrowWindow,
+} from '../../common';
 import { useLoanTitle } from '../../loans';
 
 const KIND_ICONS = {
@@ -27,8 +33,10 @@ export function WalletEntryRow({ entry }: { entry: Schemas['WalletEntry'] }) {
   const { formatInstantDate } = useDateFormatter();
   const { kind, product, paymentId, referenceId, loanId } = entry;
   const isCredit = new Decimal(entry.amount).gt(0);
+  const { isLargeText } = useTheme();
+  const hasIcon = !useIsNarrowWindow() && !isLargeText;
   // At large text the figures move under the title.
-  const figureAlign = useTheme().isLargeText ? 'left' : 'right';
+  const figureAlign = isLargeText ? 'left' : 'right';
   const date = formatInstantDate(entry.createdAt);
 
   function getPressHandler() {
@@ -46,11 +54,13 @@ export function WalletEntryRow({ entry }: { entry: Schemas['WalletEntry'] }) {
     <ListRow
       isCompact
       leading={
-        <IconTile
-          icon={KIND_ICONS[kind]}
-          tone={isCredit ? 'success' : 'neutral'}
-          size={36}
-        />
+        hasIcon && (
+          <IconTile
+            icon={KIND_ICONS[kind]}
+            tone={isCredit ? 'success' : 'neutral'}
+            size={36}
+          />
+        )
       }
       title={t(`wallet.history.kinds.${kind}`)}
       subtitle={

@@ -21,6 +21,7 @@ import {
 } from '../../common';
 import { useAmountInput } from '../../payment';
 import { PayoutAccountPicker, usePayoutAccountSelection } from '../../profile';
+import { formatDestination } from '../utils/formatDestination';
 
 interface WithdrawFormProps {
   wallet: Schemas['Wallet'];
@@ -125,7 +126,10 @@ export function WithdrawForm({
           account &&
           t('wallet.withdraw.pinMessage', {
             amount: formatPeso(amount),
-            account: `${account.institutionName} ${account.accountNumberMasked}`,
+            account: formatDestination(
+              account.institutionName,
+              account.accountNumberMasked
+            ),
           })
         }
       />

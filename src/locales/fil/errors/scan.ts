@@ -6,7 +6,7 @@ export const scanErrors: typeof english = {
   qr_unsupported:
     'Galing ito sa ibang bansa o ibang payment system. Hingin ang QR Ph code ng tindahan.',
   qr_personal_code:
-    'Pang-padala ito ng pera sa tao. Tindahan lang ang nababayaran ng credit line mo, kaya hingin ang QR Ph merchant code nila.',
+    'Pampadala ito ng pera sa tao. Pang-tindahan lang ang credit line, kaya hingin ang QR Ph ng tindahan.',
   qr_amount_mismatch: 'Iba ang halagang inilagay ng tindahan sa code na ito.',
   qr_tip_not_accepted: 'Hindi tumatanggap ng tip ang code na ito.',
   qr_already_paid:
