@@ -3,7 +3,13 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../../theme';
 import type { Schemas } from '../../../types';
-import { SCROLL_TAB_INDEX, Spinner, Stack, TextLink } from '../../common';
+import {
+  LIST_DRAW_DISTANCE,
+  SCROLL_TAB_INDEX,
+  Spinner,
+  Stack,
+  TextLink,
+} from '../../common';
 import type { MessageHistory } from '../hooks/useMessageHistory';
 import { useChatStatusQuery } from '../hooks/useThreadQueries';
 import { useIsPeerTyping } from '../hooks/useTyping';
@@ -96,6 +102,7 @@ export function MessageList({
         </Stack>
       }
       maintainVisibleContentPosition={ANCHORING}
+      drawDistance={LIST_DRAW_DISTANCE}
       onStartReached={loadOlder}
       onStartReachedThreshold={0.5}
       keyboardShouldPersistTaps="handled"
