@@ -84,3 +84,12 @@ test('opens the privacy notice before sign-in', async () => {
     { name: 'Legal', params: { document: 'privacy' } },
   ]);
 });
+
+test('hides the prefix of a number that has a country code', async () => {
+  await renderWelcome();
+  await userEvent.paste(
+    await screen.findByLabelText('Mobile number'),
+    '+639175550142'
+  );
+  expect(screen.queryByText('+63')).toBeNull();
+});

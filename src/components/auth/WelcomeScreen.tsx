@@ -2,7 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { useTheme } from '../../theme';
-import { Logo, Notice, Row, Screen, Stack, Text } from '../common';
+import {
+  Logo,
+  Notice,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  useHasLimitedHeight,
+} from '../common';
 import { BenefitList } from './components/BenefitList';
 import { LanguageButton } from './components/LanguageButton';
 import { LegalConsent } from './components/LegalConsent';
@@ -12,6 +20,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const { hasExpired } = useSession();
   const { spacing } = useTheme();
+  const isCompact = useHasLimitedHeight();
+  const headlineVariant = isCompact ? 'title' : 'display';
+  const margin = isCompact ? 0 : spacing.xl;
   return (
     <Screen
       footer={
@@ -23,20 +34,23 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </>
       }
     >
-      <Stack gap={spacing.xxl} style={{ paddingTop: spacing.xl }}>
+      <Stack
+        gap={isCompact ? spacing.lg : spacing.xxl}
+        style={{ paddingTop: margin }}
+      >
         <Row justify="space-between" isWrapping>
           <Logo hasWordmark />
           <LanguageButton />
         </Row>
         {hasExpired && <Notice message={t('auth.welcome.sessionExpired')} />}
         <Text
-          variant="display"
+          variant={headlineVariant}
           role="heading"
-          style={{ marginTop: spacing.xl }}
+          style={{ marginTop: margin }}
         >
           {t('auth.welcome.headline')}
           {'\n'}
-          <Text variant="display" color="accent">
+          <Text variant={headlineVariant} color="accent">
             {t('auth.welcome.headlineAccent')}
           </Text>
         </Text>

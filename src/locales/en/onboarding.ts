@@ -90,7 +90,7 @@ export const onboarding = {
   },
   selfie: {
     title: 'Take a selfie',
-    message: 'Just you, with your face inside the oval.',
+    message: 'Just you, with your face in the oval.',
     tip: 'Face the light. No cap, mask or dark glasses.',
     needsReview:
       "We still can't see your face clearly. Retake it, or continue and a person will check it.",

@@ -24,7 +24,7 @@ export const auth: typeof english = {
     phoneRequired: 'Ilagay ang mobile number mo.',
     sendCode: 'Ipadala ang code ko',
     consent:
-      'Kapag tumuloy ka, payag ka sa <terms>Terms</terms> at <privacy>Privacy Notice</privacy>.',
+      'Kapag tumuloy ka, payag ka sa <terms>Terms</terms> at <privacy>Privacy\u00a0Notice</privacy>.',
   },
   code: {
     title: 'Ilagay ang code mo',

@@ -116,7 +116,7 @@ export const onboarding: typeof english = {
     title: 'Nasaan ka ngayon?',
     message: 'Optional ito. Proteksyon para walang gumamit ng pangalan mo.',
     notice:
-      'Isang beses lang namin titingnan kung nasa Pilipinas ka. Hindi ka namin ita-track.',
+      'Isang beses lang namin kukunin ang approximate location mo, para makitang nasa Pilipinas ka. Hindi ka namin ita-track.',
     share: 'I-share ang location',
     skip: 'I-skip muna',
     refused: 'Naka-off ang location',
@@ -140,9 +140,9 @@ export const onboarding: typeof english = {
       'Kapag tumuloy ka, sinasabi mong totoo ang mga ito at pumapayag kang gamitin namin para sa limit mo. Libre ang pag-apply.',
   },
   submit: {
-    title: 'Chine-check ang application mo',
+    title: 'Chine-check ang application',
     message: 'Ilang segundo lang ito.',
-    failed: 'Hindi natapos ang application mo',
+    failed: 'Hindi natapos ang application',
     fix: 'Ayusin',
     retry: 'Ipadala ulit',
   },
@@ -154,7 +154,7 @@ export const onboarding: typeof english = {
       title: 'Approved ka na',
       message:
         "Ito ang limit mo para sa hulugan, cash, at Scan to Pay. Wala kang babayaran hangga't hindi mo ginagamit.",
-      explain: 'Paano gumagana ang limit',
+      explain: 'Ano ang limit?',
     },
     review: {
       title: 'Nire-review pa',

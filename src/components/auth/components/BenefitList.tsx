@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Percent from 'lucide-react-native/icons/percent';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from '../../../theme';
 import { IconTile, Row, Stack, Text } from '../../common';
 
 const BENEFITS = [
@@ -12,11 +13,12 @@ const BENEFITS = [
 
 export function BenefitList() {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <Stack>
       {BENEFITS.map(({ name, icon }) => (
         <Row key={name}>
-          <IconTile icon={icon} />
+          {!isLargeText && <IconTile icon={icon} />}
           <Stack flex={1} gap={0}>
             <Text variant="bodyStrong">
               {t(`auth.welcome.benefits.${name}.title`)}

@@ -56,7 +56,8 @@ export function PhoneForm({ onCodeSent }: PhoneFormProps) {
           <TextField
             ref={field.ref}
             label={t('auth.welcome.phoneLabel')}
-            prefix="+63"
+            // Autofill and paste bring their own country code.
+            prefix={field.value.startsWith('+') ? undefined : '+63'}
             placeholder="917 123 4567"
             inputMode="tel"
             autoComplete="tel"
@@ -69,7 +70,9 @@ export function PhoneForm({ onCodeSent }: PhoneFormProps) {
           />
         )}
       />
-      {errors.root && <Notice tone="danger" message={errors.root.message} />}
+      {errors.root && (
+        <Notice tone="danger" message={getErrorMessage(sendCode.error)} />
+      )}
       <Button
         label={t('auth.welcome.sendCode')}
         isLoading={sendCode.isPending}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from '../../../theme';
 import { Screen, SegmentedProgress, Stack, Text } from '../../common';
 import { STEP_NAMES, type StepName } from '../utils/steps';
 import { ProfileButton } from './ProfileButton';
@@ -13,6 +14,7 @@ interface StepLayoutProps {
 
 export function StepLayout({ step, footer, children }: StepLayoutProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const navigation = useNavigation();
   // Read once: `canGoBack` describes the top of the stack, not this entry.
   const [canGoBack] = useState(() => navigation.canGoBack());
@@ -42,7 +44,12 @@ export function StepLayout({ step, footer, children }: StepLayoutProps) {
           <Text role="heading" variant="title">
             {t(`onboarding.${step}.title`)}
           </Text>
-          <Text color="textSecondary">{t(`onboarding.${step}.message`)}</Text>
+          <Text
+            variant={isLargeText ? 'bodySmall' : 'body'}
+            color="textSecondary"
+          >
+            {t(`onboarding.${step}.message`)}
+          </Text>
         </Stack>
       )}
       {children}

@@ -7,6 +7,7 @@ import { useTheme } from '../../../theme';
 const WIDTH = 400;
 /** About what the header, the step's text and the buttons take of the window. */
 const SURROUNDING_HEIGHT = 410;
+const LARGE_TEXT_SURROUNDING_HEIGHT = 560;
 const MIN_FRAME_HEIGHT = 220;
 
 /** Outlines in a view box `WIDTH` wide: an ID-1 card, and an oval for a face. */
@@ -30,11 +31,15 @@ interface ViewfinderProps {
 }
 
 export function Viewfinder({ guide, hasGuide, children }: ViewfinderProps) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { height, outline } = GUIDES[guide];
   const aspectRatio = WIDTH / height;
-  const freeHeight = useWindowDimensions().height - SURROUNDING_HEIGHT;
-  const maxWidth = Math.max(freeHeight, MIN_FRAME_HEIGHT) * aspectRatio;
+  const freeHeight =
+    useWindowDimensions().height -
+    (isLargeText ? LARGE_TEXT_SURROUNDING_HEIGHT : SURROUNDING_HEIGHT);
+  const fittedWidth = Math.max(freeHeight, MIN_FRAME_HEIGHT) * aspectRatio;
+  // An even width centres on whole points, so the scrim leaves no bright edge.
+  const maxWidth = 2 * Math.floor(fittedWidth / 2);
   return (
     <Frame style={{ aspectRatio, maxWidth }}>
       {children}

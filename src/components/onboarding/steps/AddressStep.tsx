@@ -1,11 +1,14 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from '../../../theme';
 import type { Schemas } from '../../../types';
 import {
   FormSelect,
   Notice,
   Select,
-  SkeletonCard,
+  Skeleton,
+  SkeletonBlock,
+  Stack,
   useRequiredField,
 } from '../../common';
 import { QueryContent } from '../../data';
@@ -26,10 +29,26 @@ export function AddressStep({ onContinue }: StepProps) {
       isReady={provinces.data !== undefined}
       onContinue={onContinue}
     >
-      <QueryContent query={provinces} skeleton={<SkeletonCard />}>
+      <QueryContent query={provinces} skeleton={<AddressSkeleton />}>
         {(items) => <AddressFields provinces={items} />}
       </QueryContent>
     </FormStep>
+  );
+}
+
+function AddressSkeleton() {
+  const { radii, sizes } = useTheme();
+  return (
+    <Skeleton>
+      <Stack gap={16}>
+        {['province', 'locality'].map((field) => (
+          <Stack key={field}>
+            <SkeletonBlock width={96} />
+            <SkeletonBlock height={sizes.button} radius={radii.control} />
+          </Stack>
+        ))}
+      </Stack>
+    </Skeleton>
   );
 }
 
