@@ -38,8 +38,8 @@ export function findClippedText(): string[] {
       continue;
     }
     const bounds = findClippingBounds(element);
-    // A line may break after a hyphen or a slash.
-    const words = (node.textContent ?? '').matchAll(/[^ \n\-–/]+/g);
+    // A line may break after a hyphen, a slash or a zero-width space.
+    const words = (node.textContent ?? '').matchAll(/[^ \n\-–/\u200b]+/g);
     for (const { 0: word, index } of words) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);

@@ -24,7 +24,7 @@ test('copies the code', async () => {
 test("opens an online store's checkout", async () => {
   const checkoutUrl = 'https://store.example/checkout';
   const { services } = await renderPurchase({ isInStore: false, checkoutUrl });
-  await userEvent.press(await screen.findByText("Open the store's checkout"));
+  await userEvent.press(await screen.findByText('Go to checkout'));
   expect(services.links.openUrl).toHaveBeenCalledWith(checkoutUrl);
 });
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation';
-import { Screen, SkeletonCard, SkeletonHero } from '../common';
+import { Screen, SkeletonHero, SkeletonList } from '../common';
 import { QueryContent } from '../data';
 import { QuotePlan } from './components/QuotePlan';
 import { useQuotePreviewQuery } from './hooks/useQuoteQueries';
@@ -30,7 +30,7 @@ export function QuoteScreen({ navigation, route }: ScreenProps<'Quote'>) {
           skeleton={
             <>
               <SkeletonHero />
-              <SkeletonCard />
+              <SkeletonList rowCount={4} />
             </>
           }
         >

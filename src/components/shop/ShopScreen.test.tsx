@@ -92,6 +92,8 @@ test('retries after a failed load', async () => {
 
 test('opens the store scanner', async () => {
   const { navigations } = await renderScreen(ShopScreen);
-  await userEvent.press(await screen.findByText('Scan store QR'));
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Scan store QR' })
+  );
   expect(navigations).toMatchObject([{ name: 'StoreScan' }]);
 });

@@ -3,11 +3,13 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedValue, useRefresh } from '../../hooks';
 import type { TabScreenProps } from '../../navigation';
+import { useTheme } from '../../theme';
 import type { Schemas } from '../../types';
 import {
   Button,
   ChipRow,
   EmptyState,
+  IconButton,
   List,
   Screen,
   SearchField,
@@ -25,6 +27,7 @@ const MAX_SEARCH_LENGTH = 100;
 
 export function ShopScreen({ navigation }: TabScreenProps<'Shop'>) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState<StoreCategory | 'all'>('all');
   const search = useDebouncedValue(
@@ -40,6 +43,12 @@ export function ShopScreen({ navigation }: TabScreenProps<'Shop'>) {
   const hasFailed = stores.isError && stores.data === undefined;
   const featuredDeal =
     isFiltered || hasFailed ? undefined : offers.data?.deals[0];
+
+  const scanAction = {
+    icon: ScanLine,
+    label: t('shop.scanStoreQr'),
+    onPress: () => navigation.navigate('StoreScan'),
+  };
 
   const handleClearFilters = () => {
     setSearchText('');
@@ -79,13 +88,11 @@ export function ShopScreen({ navigation }: TabScreenProps<'Shop'>) {
       title={t('shop.title')}
       isScrollable={false}
       headerRight={
-        <Button
-          variant="tonal"
-          size="small"
-          icon={ScanLine}
-          label={t('shop.scanStoreQr')}
-          onPress={() => navigation.navigate('StoreScan')}
-        />
+        isLargeText ? (
+          <IconButton {...scanAction} color="accent" />
+        ) : (
+          <Button {...scanAction} variant="tonal" size="small" />
+        )
       }
       subheader={
         <SearchField
@@ -115,7 +122,7 @@ export function ShopScreen({ navigation }: TabScreenProps<'Shop'>) {
               value={category}
               onChange={setCategory}
             />
-            <OfflineNotice query={stores} />
+            {!hasFailed && <OfflineNotice query={stores} />}
             {featuredDeal && (
               <FeaturedDealCard
                 deal={featuredDeal}

@@ -79,7 +79,6 @@ export function StoreScreen({ navigation, route }: ScreenProps<'Store'>) {
       <Row isWrapping gap={16}>
         <FinanceTerm term="monthlyRate" />
         <FinanceTerm term="downPayment" />
-        <FinanceTerm term="processingFee" />
       </Row>
     </>
   );

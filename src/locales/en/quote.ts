@@ -1,5 +1,5 @@
 export const quote = {
-  cashTitle: 'Your cash loan',
+  cashTitle: 'Cash loan',
   purchaseTitle: 'Your plan',
   eachMonth: 'You pay each month',
   term: 'Term',
@@ -17,9 +17,9 @@ export const quote = {
   acceptCash: 'Accept and get {{amount}}',
   acceptPurchase: 'Accept {{amount}} a month',
   pinMessage:
-    "You'll pay {{amount}} a month for {{months}}. It costs {{total}} in all.",
+    "You'll pay {{amount}} a month for {{months}}.\nIt costs {{total}} in all.",
   rootedDevice:
-    "This phone is rooted or jailbroken, so it can't borrow safely. You can still view and pay your loans.",
+    "This phone is rooted or jailbroken, so it can't borrow. You can still pay your loans.",
   nextPayment: 'Next payment',
   viewLoan: 'View my loan',
   refusals: {
@@ -106,7 +106,7 @@ export const quote = {
     cashierTitle: 'Show the cashier',
     code: 'Purchase code',
     qrLabel: 'QR code for the cashier to scan',
-    deadline: 'Valid until {{time}}. After that it cancels for free.',
+    deadline: 'Valid until {{time}}.\nAfter that it cancels for free.',
     redeem: {
       inStore: 'Show this code to the cashier',
       online: "Enter this code at the store's checkout",
@@ -115,7 +115,7 @@ export const quote = {
     handover: { inStore: 'Get your item', online: 'The store ships your item' },
     nothingDue: 'Nothing to pay at the store',
     dueAtStore: 'Pay the store {{amount}} first',
-    openCheckout: "Open the store's checkout",
+    openCheckout: 'Go to checkout',
     checkoutFailed:
       "We couldn't open the store's site. Copy the code and open it yourself.",
     backToShop: 'Back to Shop',

@@ -27,7 +27,7 @@ export const cash: typeof english = {
   failed: {
     title: 'Hindi naipadala ang cash',
     message:
-      'Cancelled na ang loan. Wala kang utang dito, at bumalik na ang limit mo.',
+      'Cancelled na ang loan. Wala kang utang dito, at bumalik na ang limit\u00a0mo.',
     step: 'Hindi naipadala sa {{account}}',
     retry: 'Subukan ulit',
     checkAccounts: 'I-check ang account',

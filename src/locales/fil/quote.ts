@@ -18,10 +18,9 @@ export const quote: typeof english = {
   consentRequired: 'Basahin ang disclosure, tapos i-check ang box.',
   acceptCash: 'Tanggapin ang {{amount}}',
   acceptPurchase: 'Tanggapin: {{amount}}/buwan',
-  pinMessage:
-    '{{amount}} ang hulog mo kada buwan sa loob ng {{months}}. {{total}} lahat-lahat.',
+  pinMessage: '{{amount}} kada buwan, {{months}}.\n{{total}} lahat-lahat.',
   rootedDevice:
-    'Rooted o jailbroken ang phone na ito, kaya hindi ligtas humiram dito. Puwede mo pa ring tingnan at bayaran ang mga loan mo.',
+    'Hindi puwedeng humiram sa rooted o jailbroken na phone. Puwede pa ring magbayad.',
   nextPayment: 'Susunod na bayad',
   viewLoan: 'Tingnan ang loan ko',
   refusals: {
@@ -63,7 +62,7 @@ export const quote: typeof english = {
   schedule: {
     title: 'Buong schedule',
     range: '{{first}} – {{last}}',
-    message: 'Walang late fee, at walang singil kapag maagang nagbayad.',
+    message: 'Walang late fee. Libre magbayad nang maaga.',
   },
   disclosure: {
     title: 'Disclosure statement',
@@ -108,8 +107,7 @@ export const quote: typeof english = {
     cashierTitle: 'Ipakita sa cashier',
     code: 'Purchase code',
     qrLabel: 'QR code na ii-scan ng cashier',
-    deadline:
-      'Valid hanggang {{time}}. Paglampas, kusa itong maca-cancel, walang bayad.',
+    deadline: 'Valid hanggang {{time}}.\nPaglampas, libre itong maca-cancel.',
     redeem: {
       inStore: 'Ipakita ang code sa cashier',
       online: 'Ilagay ang code sa checkout ng tindahan',
@@ -127,8 +125,8 @@ export const quote: typeof english = {
     backToShop: 'Bumalik sa Shop',
     cancel: {
       action: 'I-cancel ang pagbili',
-      title: 'I-cancel ang pagbiling ito?',
-      message: 'Wala itong bayad, at babalik agad ang limit mo.',
+      title: 'I-cancel ang pagbili?',
+      message: 'Wala itong bayad, at babalik agad ang limit\u00a0mo.',
       confirm: 'Oo, i-cancel',
       keep: 'Huwag i-cancel',
     },
@@ -136,19 +134,19 @@ export const quote: typeof english = {
       inStore: 'Sa iyo na!',
       online: 'Parating na!',
       message:
-        'Kinumpirma na ng {{store}} ang binili mo. Ire-remind ka namin bago ang bawat due date.',
+        'Na-confirm na ng {{store}} ang binili mo. Ire-remind ka namin bago ang bawat due date.',
     },
     cancelled: {
       title: 'Na-cancel ang pagbili',
-      borrower: 'Wala kang utang dito, at bumalik na ang limit mo.',
+      borrower: 'Wala kang utang dito, at bumalik na ang limit\u00a0mo.',
       cashier:
-        'Na-cancel ito ng tindahan. Wala kang utang dito, at bumalik na ang limit mo.',
+        'Na-cancel ito ng tindahan. Wala kang utang dito, at bumalik na ang limit\u00a0mo.',
       expired:
-        'Hindi ito nakuha sa loob ng 7 araw. Wala kang utang dito, at bumalik na ang limit mo.',
+        'Hindi ito nakuha sa loob ng 7 araw. Wala kang utang dito, at bumalik na ang limit\u00a0mo.',
     },
     returned: {
       title: 'Naibalik ang item',
-      message: 'Cancelled na ang loan, at bumalik na ang limit mo.',
+      message: 'Cancelled na ang loan, at bumalik na ang limit\u00a0mo.',
       storeRefund: 'Ibabalik ng tindahan',
       walletRefund: 'Napunta sa wallet mo',
     },

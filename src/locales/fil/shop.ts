@@ -19,7 +19,7 @@ export const shop: typeof english = {
   channels: {
     inStore: 'Sa tindahan',
     online: 'Online',
-    both: 'May online din',
+    both: 'Online din',
   },
   deal: {
     zeroInterest: '0% interes',
@@ -28,7 +28,7 @@ export const shop: typeof english = {
     downPayment: '{{rate}} na down',
     terms_one: 'Hulugan nang {{terms}} buwan',
     terms_other: 'Hulugan nang {{terms}} buwan',
-    priceRange: 'Para sa item na {{min}} hanggang {{max}}',
+    priceRange: 'Para sa item na {{min}}–{{max}}',
     featured: 'Sulit na deal',
     until: 'Hanggang {{date}}',
   },
@@ -50,7 +50,7 @@ export const shop: typeof english = {
   },
   store: {
     title: 'Bumili nang hulugan',
-    tagline: 'Hindi kailangan ng credit card',
+    tagline: 'Kahit walang credit card',
     itemName: 'Ano ang bibilhin mo? (optional)',
     itemNamePlaceholder: 'Pangalan ng item',
     price: 'Presyo',
@@ -60,7 +60,7 @@ export const shop: typeof english = {
     submit: 'Tingnan ang hulog',
     noDeals: {
       title: 'Walang deal sa ngayon',
-      message: 'Walang hulugan sa tindahang ito ngayong araw.',
+      message: 'Wala munang hulugan sa tindahang ito.',
       action: 'Tumingin sa iba',
     },
   },

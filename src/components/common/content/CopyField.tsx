@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { useServices } from '../../../services';
 import { Button } from '../buttons/Button';
@@ -17,11 +18,15 @@ interface CopyFieldProps {
 }
 
 const CONFIRMATION_DURATION_MS = 2000;
+/** Below it, the button fits beside the value only without its icon. */
+const NARROW_WIDTH = 360;
 
 export function CopyField({ label, value, displayValue }: CopyFieldProps) {
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const [isCopied, setIsCopied] = useState(false);
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const icon = isCopied ? Check : Copy;
   useAnnouncement(isCopied ? t('common.copied') : null);
 
   useEffect(() => {
@@ -53,7 +58,7 @@ export function CopyField({ label, value, displayValue }: CopyFieldProps) {
       <Button
         size="small"
         variant="tonal"
-        icon={isCopied ? Check : Copy}
+        icon={isNarrow ? undefined : icon}
         label={isCopied ? t('common.copied') : t('common.copy')}
         onPress={handleCopy}
       />

@@ -18,6 +18,11 @@ interface DisclosureStatementProps {
   statement: Statement;
 }
 
+/** A zero-width space lets an address that is too wide wrap before its "@". */
+function allowBreakInEmail(text: string): string {
+  return text.replace('@', '\u200b@');
+}
+
 export function DisclosureStatement({ statement }: DisclosureStatementProps) {
   const { t } = useTranslation();
   const { introduction, sections, schedule, rights } =
@@ -27,12 +32,16 @@ export function DisclosureStatement({ statement }: DisclosureStatementProps) {
       <Text variant="bodySmall" color="textSecondary">
         {introduction}
       </Text>
-      {sections.map(({ title, rows }) => (
-        <Fragment key={title}>
+      {sections.map(({ title, rows }, sectionIndex) => (
+        <Fragment key={sectionIndex}>
           <SectionHeader title={title} />
           <ListCard hasDividers={false}>
-            {rows.map((row) => (
-              <DetailRow key={row.label} {...row} />
+            {rows.map((row, rowIndex) => (
+              <DetailRow
+                key={rowIndex}
+                {...row}
+                value={allowBreakInEmail(row.value)}
+              />
             ))}
           </ListCard>
         </Fragment>

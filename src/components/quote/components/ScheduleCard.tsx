@@ -67,7 +67,7 @@ function ScheduleRows({ pricing, dueDates }: ScheduleCardProps) {
       {dates.map((date, index) => (
         <DetailRow
           key={date}
-          label={`${index + 1}.  ${date}`}
+          label={date}
           value={formatPeso(
             index === dates.length - 1
               ? pricing.lastInstallment

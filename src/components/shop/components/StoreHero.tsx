@@ -22,17 +22,18 @@ export function StoreHero({
 }: StoreHeroProps) {
   const { isLargeText } = useTheme();
   const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const detailVariant = isLargeText ? 'caption' : 'bodySmall';
   return (
     <HeroCard onPress={onPress}>
       <Row gap={8}>
         <Stack flex={1} gap={4}>
-          <Text variant="bodySmall" color="textSecondary">
+          <Text variant={detailVariant} color="textSecondary">
             {overline}
           </Text>
           <Text variant={isNarrow || isLargeText ? 'heading' : 'title'}>
             {title}
           </Text>
-          <Text variant="bodySmall" color="textSecondary">
+          <Text variant={detailVariant} color="textSecondary">
             {caption}
           </Text>
         </Stack>
