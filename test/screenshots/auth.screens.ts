@@ -1,5 +1,6 @@
 import { createPhoneNumber, type AppDriver } from '../e2e/support/index.ts';
 import { defineScreens } from './catalogue.ts';
+import { failRequests, hangRequests } from './supportSetup.ts';
 
 async function requestCode(app: AppDriver, phone = createPhoneNumber()) {
   await app.openSignedOut();
@@ -20,9 +21,29 @@ defineScreens('auth', {
     await app.openSignedOut({ device: { network: 'airplane' } });
     await app.getText("You're offline").waitFor();
   },
+  'welcome-sending': async ({ app }) => {
+    await hangRequests(app, /\/auth\//);
+    await requestCode(app);
+  },
+  'welcome-failed': async ({ app }) => {
+    await failRequests(app, /\/auth\//);
+    await requestCode(app);
+    await app.page.getByRole('alert').waitFor();
+  },
   'code': async ({ app }) => {
     await requestCode(app);
     await app.getField('6-digit code').fill('482');
+  },
+  'code-offline': async ({ app }) => {
+    await requestCode(app);
+    await app.getField('6-digit code').waitFor();
+    await app.setDevice({ network: 'airplane' });
+  },
+  'code-checking': async ({ app }) => {
+    await requestCode(app);
+    await app.getField('6-digit code').waitFor();
+    await hangRequests(app, /\/auth\//);
+    await app.getField('6-digit code').fill('482915');
   },
   'code-error': async ({ app }) => {
     await requestCode(app);

@@ -9,13 +9,15 @@ import {
   type StepHeading,
 } from '../e2e/support/onboarding.ts';
 import { defineScreens } from './catalogue.ts';
+import { failRequests, hangRequests } from './supportSetup.ts';
 
 interface Context {
   app: AppDriver;
   server: ServerDriver;
 }
 
-const CONFETTI_MS = 1500;
+const LOCALITIES_URL = /\/localities$/;
+const PHOTO_URL = /\/kyc\/photos\//;
 
 function showStep(
   heading: StepHeading,
@@ -60,6 +62,15 @@ defineScreens('onboarding', {
   'address': showStep('Where do you live?', (app) =>
     chooseOption(app, 'Province', 'Cebu')
   ),
+  'address-loading': async (context) => {
+    await hangRequests(context.app, LOCALITIES_URL);
+    await showStep('Where do you live?')(context);
+  },
+  'address-error': async (context) => {
+    await failRequests(context.app, LOCALITIES_URL);
+    await showStep('Where do you live?')(context);
+    await context.app.getButton('Retry').waitFor();
+  },
   'address-abroad': showStep('Where do you live?', (app) =>
     chooseOption(app, 'Province', 'Outside the Philippines')
   ),
@@ -79,6 +90,17 @@ defineScreens('onboarding', {
   'id-photo': showStep('Photo of your ID', (app) =>
     app.getButton('Allow camera').click()
   ),
+  'id-photo-uploading': showStep('Photo of your ID', async (app) => {
+    await hangRequests(app, PHOTO_URL);
+    await app.getButton('Allow camera').click();
+    await submitPhoto(app);
+  }),
+  'id-photo-failed': showStep('Photo of your ID', async (app) => {
+    await failRequests(app, PHOTO_URL);
+    await app.getButton('Allow camera').click();
+    await submitPhoto(app);
+    await app.page.getByRole('alert').waitFor();
+  }),
   'selfie': showStep('Take a selfie'),
   'selfie-preview': showStep('Take a selfie', (app) =>
     app.getButton('Take photo').click()
@@ -110,9 +132,13 @@ defineScreens('onboarding', {
   'approved': async ({ app, server }) => {
     await app.openSignedIn(await server.createApplicant());
     await completeOnboarding(app, { monthlyIncome: '120000' });
-    await app.page.waitForTimeout(CONFETTI_MS);
+    await app.getText('Approved').waitFor();
   },
   'under-review': showResult('In review', 'Under review'),
   'not-eligible': showResult('Not eligible', 'Not eligible'),
+  'result-loading': async (context) => {
+    await hangRequests(context.app, /\/kyc$/);
+    await showResult('In review', 'Your application')(context);
+  },
   'result-offline': showResult('In review', 'Retry', { network: 'airplane' }),
 });

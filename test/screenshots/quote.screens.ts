@@ -10,11 +10,16 @@ import {
   createZeroInterestLoan,
 } from '../e2e/support/loans.ts';
 import { defineScreens } from './catalogue.ts';
+import { failRequests, hangRequests } from './supportSetup.ts';
 
 interface Context {
   app: AppDriver;
   server: ServerDriver;
 }
+
+const PREVIEW_URL = /\/quotes\/preview$/;
+const DISCLOSURE_URL = /\/disclosure$/;
+const PURCHASE_URL = /\/purchase$/;
 
 async function signIn({ app, server }: Context) {
   const borrower = await server.createApprovedBorrower({
@@ -44,6 +49,14 @@ async function showPurchaseCode(
   await context.app.getButton('Cancel this purchase').waitFor();
 }
 
+async function openLoanPage(context: Context, path: string) {
+  const loanId = await createZeroInterestLoan(
+    context.server,
+    await signIn(context)
+  );
+  await context.app.openLink(`gaan://loans/${loanId}/${path}`);
+}
+
 defineScreens('quote', {
   'cash': async (context) => {
     await showCashQuote(context, '150,000');
@@ -54,9 +67,31 @@ defineScreens('quote', {
   },
   'loading': async (context) => {
     await signIn(context);
-    await context.app.page.route('**/quotes/preview', () => undefined);
+    await hangRequests(context.app, PREVIEW_URL);
     await context.app.openLink('gaan://cash');
     await context.app.getButton('See my plan').click();
+  },
+  'error': async (context) => {
+    await signIn(context);
+    await failRequests(context.app, PREVIEW_URL);
+    await context.app.openLink('gaan://cash');
+    await context.app.getButton('See my plan').click();
+    await context.app.getButton('Retry').waitFor();
+  },
+  'consent-missing': async (context) => {
+    await showCashQuote(context);
+    await context.app.getButton(/^Accept/).click();
+  },
+  'accepting': async (context) => {
+    const borrower = await showCashQuote(context);
+    await hangRequests(context.app, /\/loans$/);
+    await acceptShownQuote(context.app, borrower);
+  },
+  'accept-timeout': async (context) => {
+    const borrower = await showCashQuote(context);
+    await hangRequests(context.app, /\/loans$/);
+    await acceptShownQuote(context.app, borrower);
+    await context.app.page.getByRole('alert').waitFor({ timeout: 40_000 });
   },
   'over-limit': async ({ app, server }) => {
     await app.openSignedIn(
@@ -104,14 +139,34 @@ defineScreens('quote', {
     await context.app.getButton('Save or share').waitFor();
   },
   'disclosure-schedule': async (context) => {
-    const loanId = await createZeroInterestLoan(
-      context.server,
-      await signIn(context)
-    );
-    await context.app.openLink(`gaan://loans/${loanId}/disclosure`);
+    await openLoanPage(context, 'disclosure');
     await context.app
       .getText('Certificate of Authority')
       .evaluate((row) => row.scrollIntoView());
+  },
+  'disclosure-loading': async (context) => {
+    await hangRequests(context.app, DISCLOSURE_URL);
+    await openLoanPage(context, 'disclosure');
+    await context.app.getText('Disclosure statement').waitFor();
+  },
+  'disclosure-error': async (context) => {
+    await failRequests(context.app, DISCLOSURE_URL);
+    await openLoanPage(context, 'disclosure');
+    await context.app.getButton('Retry').waitFor();
+  },
+  'purchase-code-loading': async (context) => {
+    await hangRequests(context.app, PURCHASE_URL);
+    await openLoanPage(context, 'purchase-code');
+    await context.app.getText('Your purchase').waitFor();
+  },
+  'purchase-code-error': async (context) => {
+    await failRequests(context.app, PURCHASE_URL);
+    await openLoanPage(context, 'purchase-code');
+    await context.app.getButton('Retry').waitFor();
+  },
+  'purchase-code-offline': async (context) => {
+    await showPurchaseCode(context);
+    await context.app.setDevice({ network: 'airplane' });
   },
   'purchase-code': (context) => showPurchaseCode(context),
   'purchase-code-online': (context) =>
@@ -144,11 +199,7 @@ defineScreens('quote', {
     await app.getText('Item returned').waitFor();
   },
   'purchase-handed-over': async (context) => {
-    const loanId = await createZeroInterestLoan(
-      context.server,
-      await signIn(context)
-    );
-    await context.app.openLink(`gaan://loans/${loanId}/purchase-code`);
+    await openLoanPage(context, 'purchase-code');
     await context.app.getText("It's yours!").waitFor();
   },
 });
