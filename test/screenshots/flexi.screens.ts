@@ -32,7 +32,7 @@ defineScreens('flexi', {
   'move': defineLoginState('Due', PATH, 'New schedule'),
   'extend': async (context) => {
     await openAsLogin(context, 'Due', PATH);
-    await context.app.getText('Lower my payment').click();
+    await context.app.getText('Lower payment').click();
   },
   'extend-largest-loan': async ({ app, server }) => {
     const borrower = await server.createApprovedBorrower({
@@ -40,7 +40,7 @@ defineScreens('flexi', {
     });
     const loanId = await createCashLoan(server, borrower, '150000.00');
     await app.openSignedIn(borrower, { link: `gaan://loans/${loanId}/flexi` });
-    await app.getText('Lower my payment').click();
+    await app.getText('Lower payment').click();
   },
   'no-option': async (context) => {
     await context.app.page.route(/\/loans\/[^/]+\/flexi$/, async (route) => {
@@ -52,7 +52,7 @@ defineScreens('flexi', {
       await route.fulfill({ response, json: { ...preview, options } });
     });
     await openAsLogin(context, 'Due', PATH);
-    await context.app.getText('Lower my payment').click();
+    await context.app.getText('Lower payment').click();
     await context.app.getText('Not for this loan').waitFor();
   },
   'slow': async (context) => {

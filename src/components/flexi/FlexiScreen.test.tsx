@@ -23,7 +23,7 @@ test('shows the old date, the new date and the fee of a move', async () => {
 
 test('confirms an extension with the previewed fee and version', async () => {
   const { server } = await renderScreen(FlexiScreen, { params });
-  await userEvent.press(await screen.findByText('Lower my payment'));
+  await userEvent.press(await screen.findByText('Lower payment'));
   await userEvent.press(await findConfirmButton());
 
   expect(await screen.findByText('Your new plan is set')).toBeVisible();
@@ -80,7 +80,7 @@ test('explains a kind that the loan does not offer', async () => {
     createFlexiPreview({ options })
   );
   await renderScreen(FlexiScreen, { server, params });
-  await userEvent.press(await screen.findByText('Lower my payment'));
+  await userEvent.press(await screen.findByText('Lower payment'));
   expect(screen.getByText('Not for this loan')).toBeVisible();
   expect(screen.queryByText('Confirm new plan')).toBeNull();
 });

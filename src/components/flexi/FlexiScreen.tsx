@@ -100,12 +100,13 @@ export function FlexiScreen({ navigation, route }: ScreenProps<'Flexi'>) {
         preview &&
         option && (
           <>
-            {applyChange.error ? (
+            {applyChange.error && (
               <Notice
                 tone="danger"
                 message={getErrorMessage(applyChange.error)}
               />
-            ) : (
+            )}
+            {!applyChange.error && !offlineReason && (
               <Text variant="caption" color="textSecondary" align="center">
                 {t('flexi.nextAvailable', {
                   date: formatShortDate(preview.nextAvailableDate),

@@ -69,7 +69,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
         header={
           <>
             <OfflineNotice query={inbox} />
-            <ReminderPermissionCard isDismissible={false} />
+            {inbox.data && <ReminderPermissionCard isDismissible={false} />}
           </>
         }
         empty={

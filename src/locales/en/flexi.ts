@@ -2,7 +2,7 @@ export const flexi = {
   title: 'Flexi',
   kinds: {
     move_date: 'Move due date',
-    change_amount: 'Lower my payment',
+    change_amount: 'Lower payment',
   },
   slider: {
     move_date: 'Days later',
@@ -44,6 +44,6 @@ export const flexi = {
     title: 'Earlier changes',
     moved: 'Moved {{oldDate}} to {{newDate}}',
     extended: 'Extended from {{oldTerm}} to {{newTerm}} months',
-    detail: '{{date}} · {{fee}} fee',
+    detail: '{{date}} · {{fee}}\u00a0fee',
   },
 };

@@ -27,7 +27,7 @@ export const flexi: typeof english = {
   added: 'Bago',
   was: 'Dati: {{value}}',
   nextAvailable: 'Sa {{date}} ka na ulit makaka-Flexi dito.',
-  confirm: 'I-confirm ang bagong plan',
+  confirm: 'I-confirm ang plan',
   unavailable: 'Hindi pa puwede ang Flexi',
   backToLoan: 'Bumalik sa loan',
   noOption: {
@@ -38,7 +38,7 @@ export const flexi: typeof english = {
       'Hindi ito puwede sa credit bill, sa loan na 24 buwan na, o kung maliit na lang ang natitira. Subukang i-move na lang ang due date.',
   },
   done: {
-    title: 'Okay na ang bagong plan',
+    title: 'Okay na ang plan mo',
     message: 'Susunod na hulog, due sa {{date}}',
     seeSchedule: 'Tingnan ang schedule',
   },
@@ -46,6 +46,6 @@ export const flexi: typeof english = {
     title: 'Mga dating Flexi',
     moved: 'Na-move ang {{oldDate}} sa {{newDate}}',
     extended: 'Ginawang {{newTerm}} buwan mula {{oldTerm}}',
-    detail: '{{date}} · {{fee}} na fee',
+    detail: '{{date}} · {{fee}}\u00a0fee',
   },
 };

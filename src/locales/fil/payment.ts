@@ -61,7 +61,7 @@ export const payment: typeof english = {
     choose: 'Pumili kung paano magbabayad',
     search: 'Maghanap',
     noMatchTitle: 'Walang nahanap',
-    noMatchMessage: 'Puwede ang QR Ph sa kahit anong bank o e-wallet.',
+    noMatchMessage: 'Gumagana ang QR Ph sa kahit anong bank app o e-wallet.',
     showQr: 'Ipakita ang QR Ph',
     lastUsed: '{{name}} (huling\u00a0gamit)',
     range: '{{min}}–{{max}}',

@@ -43,6 +43,7 @@ export function FlexiEditor({
     />
   );
   if (option === undefined) {
+    const otherKind = isMove ? 'change_amount' : 'move_date';
     return (
       <>
         {kindControl}
@@ -50,6 +51,8 @@ export function FlexiEditor({
           illustration="noResults"
           title={t('flexi.noOption.title')}
           message={t(`flexi.noOption.${kind}`)}
+          actionLabel={t(`flexi.kinds.${otherKind}`)}
+          onAction={() => selection.setKind(otherKind)}
         />
       </>
     );
