@@ -61,6 +61,30 @@ test('a counter payment turns into a receipt live', async ({ app, server }) => {
   await expect(app.getText('Receipt no.')).toBeVisible({ timeout: 5_000 });
 });
 
+test('an inbox item opens its receipt, which opens the loan', async ({
+  app,
+  server,
+}) => {
+  await server.setAutoSettle(false);
+  const borrower = await server.createApprovedBorrower();
+  const loanId = await createZeroInterestLoan(server, borrower);
+  const { id } = await startPayment(server, borrower, {
+    loanId,
+    method: 'gcash',
+    amount: '974.00',
+  });
+  await server.post('/dev/gateway/events', {
+    paymentId: id,
+    status: 'succeeded',
+  });
+  await app.openSignedIn(borrower, { link: 'gaan://inbox' });
+
+  await app.getButton(/^Payment received/).click();
+  await app.getButton(/See my loan$/).click();
+
+  await expect(app.getText('1 of 12 paid')).toBeVisible();
+});
+
 test('a QR Ph code is shared as a PNG', async ({ app, server }) => {
   await server.setAutoSettle(false);
   const borrower = await server.createApprovedBorrower();

@@ -158,19 +158,22 @@ defineScreens('payment', {
     await context.app.setDevice({ network: 'airplane' });
   },
   'preparing': async (context) => {
-    // The server obtains the instruction within seconds, so the response omits it.
-    await context.app.page.route(
-      `${context.server.apiUrl}/payments/*`,
-      async (route) => {
-        const response = await route.fetch();
-        const payment = (await response.json()) as Schemas['Payment'];
-        await route.fulfill({
-          response,
-          json: { ...payment, instruction: null },
-        });
-      }
+    const { app, server } = context;
+    const { borrower, loanId } = await createLoan(context);
+    const payment = await startPayment(server, borrower, {
+      loanId,
+      method: 'gcash',
+      amount: '974.00',
+    });
+    // The server obtains the instruction within seconds, so the response is fixed.
+    await app.page.route(`${server.apiUrl}/payments/${payment.id}`, (route) =>
+      route.fulfill({
+        headers: { 'access-control-allow-origin': '*' },
+        json: { ...payment, instruction: null },
+      })
     );
-    await openPayment(context, 'gcash');
+    await app.openSignedIn(borrower, { link: `gaan://payments/${payment.id}` });
+    await app.getText('Connecting to GCash').waitFor();
   },
   'declined': async (context) => {
     const paymentId = await openPayment(context, 'gcash');
