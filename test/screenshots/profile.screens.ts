@@ -182,6 +182,10 @@ defineScreens('profile', {
   ),
   'lender': showScreen(['Your lender'], waitForText('Corporate name')),
   ...defineFetchStates('lender', /^\/lender$/, showScreen(['Your lender'])),
+  'lender-offline': showScreen(
+    ['Your lender'],
+    disconnectAfterText('Corporate name')
+  ),
   'terms': showScreen(['Terms'], waitForText('Who you borrow from')),
   ...defineFetchStates('terms', /^\/legal\//, showScreen(['Terms'])),
   'terms-offline': showScreen(['Terms'], waitForText('Retry'), 'airplane'),

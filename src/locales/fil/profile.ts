@@ -140,7 +140,7 @@ export const profile: typeof english = {
     },
     request: 'Ipabura ang data ko',
     confirmTitle: 'Burahin ang data mo?',
-    confirmMessage: 'Hindi ka na agad makakapag-loan o Scan to Pay.',
+    confirmMessage: 'Simula ngayon, wala nang bagong loan at Scan to Pay.',
     confirm: 'Oo, burahin ang data ko',
     withdraw: 'Bawiin ang request',
     withdrawn: 'Nabawi na ang request',

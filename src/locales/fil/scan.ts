@@ -18,7 +18,7 @@ export const scan: typeof english = {
     allow: 'I-allow ang camera',
     offTitle: 'Naka-off ang camera',
     offMessage:
-      'Kailangan ito sa pag-scan. Sa Settings, i-allow ang Camera para sa Gaan.',
+      'I-allow ang Camera para sa Gaan sa Settings, tapos bumalik dito.',
     openSettings: 'Buksan ang Settings',
     settingsFailed: 'Hindi bumukas ang Settings. Buksan ito sa home screen.',
     failedTitle: 'Hindi bumukas ang camera',

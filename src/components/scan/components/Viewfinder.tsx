@@ -3,12 +3,12 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import styled from 'styled-components/native';
 import { useServices } from '../../../services';
 import { useTheme } from '../../../theme';
-import { IconButton, Spinner, Text } from '../../common';
+import { IconButton, Text } from '../../common';
 
 export interface ViewfinderProps {
   hint: string;
@@ -79,7 +79,9 @@ export function Viewfinder({
             strokeLinecap="round"
           />
         </Svg>
-        {isBusy && <Spinner />}
+        {isBusy && (
+          <ActivityIndicator aria-hidden size="large" color={colors.onDark} />
+        )}
       </Frame>
       <IconButton
         variant={isTorchOn ? 'filled' : 'overlay'}
