@@ -68,7 +68,7 @@ export const agent: typeof english = {
     open: 'Summary ng borrower',
     refresh: 'I-refresh',
     limit: 'Credit limit',
-    available: 'Magagamit',
+    available: 'Natitirang limit',
     wallet: 'Wallet',
     rewards: 'Rewards',
     standing: 'Tier {{tier}} · streak {{streak}}',
@@ -84,7 +84,7 @@ export const agent: typeof english = {
     principal: 'Presyo o halaga',
     monthlyRate: 'Interes kada buwan',
     unpaid: 'Natitirang babayaran',
-    payoff: 'Buong bayad ngayon',
+    payoff: 'Kung babayaran lahat ngayon',
     installment: '{{status}} · {{paid}} bayad',
     statuses: {
       active: 'Active',

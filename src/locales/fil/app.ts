@@ -19,6 +19,6 @@ export const app: typeof english = {
   },
   errorWithRetryTime:
     '{{message}} Puwede mong subukan ulit pagkalipas ng {{time}}.',
-  biometricPrompt: 'Kumpirmahin na ikaw ito',
+  biometricPrompt: 'I-confirm na ikaw ito',
   photoRetry: 'Hindi nag-load ang litrato. I-tap para subukan ulit.',
 };

@@ -14,7 +14,7 @@ export const auth: typeof english = {
         detail: 'Isang valid ID at selfie lang',
       },
       fees: {
-        title: 'Kita mo ang bawat piso',
+        title: 'Malinaw ang bawat piso',
         detail: 'Walang hidden charge o late fee',
       },
     },

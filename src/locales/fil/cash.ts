@@ -21,13 +21,13 @@ export const cash: typeof english = {
   },
   sent: {
     title: 'Naipadala na ang cash',
-    message: 'Ire-remind ka namin bago ang bawat due date.',
+    message: 'May paalala kami bago ang bawat due date.',
     step: 'Naipadala sa {{account}}',
   },
   failed: {
     title: 'Hindi naipadala ang cash',
     message:
-      'Cancelled na ang loan. Wala kang utang dito, at bumalik na ang limit\u00a0mo.',
+      'Na-cancel ang loan. Wala kang utang dito, at bumalik na ang limit\u00a0mo.',
     step: 'Hindi naipadala sa {{account}}',
     retry: 'Subukan ulit',
     checkAccounts: 'I-check ang account',

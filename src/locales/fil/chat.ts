@@ -37,13 +37,13 @@ export const chat: typeof english = {
     label: 'Litrato',
     add: 'Maglagay ng litrato',
     open: 'Buksan ang litrato',
-    remove: 'Alisin ang litrato',
+    remove: 'Tanggalin ang litrato',
     failed: 'Hindi mabuksan ang litrato. Pumili ng JPEG o PNG.',
   },
   attachment: {
     loan: 'Loan mo',
     payment: 'Bayad',
     hint: 'Naka-attach para sa agent',
-    remove: 'Alisin ang attachment',
+    remove: 'Tanggalin ang attachment',
   },
 };

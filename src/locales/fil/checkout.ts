@@ -20,14 +20,14 @@ export const checkout: typeof english = {
   },
   request: {
     title: 'Pumili ng plan',
-    term: 'Ilang buwan?',
+    term: 'Tagal ng hulugan',
     deals: 'Mga deal ng tindahan',
     perMonth: '{{amount}} kada buwan',
     rate: '{{rate}} interes kada buwan',
     cheapest: 'Pinakamura',
     dueAtStore: 'Babayaran sa tindahan',
     totalCost: 'Kabuuang babayaran',
-    seePlan: 'Tingnan ang plan ko',
+    seePlan: 'Tingnan ang hulog',
     unavailable: 'Hindi magamit ang code',
     noDeals:
       'Wala nang deal ang tindahan para sa presyong ito. Magtanong sa cashier.',

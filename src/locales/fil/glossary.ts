@@ -26,13 +26,13 @@ export const glossary: typeof english = {
     meaning: 'Ang interes na dinadagdag sa bawat buwan ng loan mo.',
     detail:
       'Kinukuwenta ito sa buong halaga ng loan, at hindi na magbabago kapag tinanggap mo.',
-    example: 'Ang 2% kada buwan sa ₱10,000 ay ₱200 bawat buwan.',
+    example: 'Ang 2% kada buwan sa ₱10,000 ay ₱200 kada buwan.',
   },
   interest: {
     title: 'Interes',
     meaning: 'Ang bayad sa paghiram, dagdag sa halaga ng loan.',
     detail:
-      'Kasama na ito sa buwanang hulog mo. Mas maikling hulugan, mas tipid.',
+      'Kasama na ito sa hulog mo kada buwan. Mas maikling hulugan, mas tipid.',
     example:
       'Ang ₱10,000 sa 2% kada buwan nang 6 na buwan ay may ₱1,200 na interes.',
   },
@@ -41,7 +41,7 @@ export const glossary: typeof english = {
     meaning:
       'Isang beses na bayad sa pag-asikaso ng loan. Wala nito ang mga 0% deal.',
     detail:
-      'Ibinabawas ito sa cash loan, o binabayaran sa tindahan. Hindi ito kasama sa buwanang hulog.',
+      'Ibinabawas ito sa cash loan, o binabayaran sa tindahan. Hindi ito kasama sa hulog kada buwan.',
     example:
       'Kung ₱20,000 ang hiram at ₱2,690 ang fee, ₱17,310 ang matatanggap mo.',
   },
@@ -64,30 +64,29 @@ export const glossary: typeof english = {
     title: 'Finance charge',
     meaning: 'Lahat ng interes at fee, pinagsama.',
     detail:
-      'Ito ang buong gastos sa paghiram. Walang late fee o tagong singil.',
+      'Ito ang buong gastos sa paghiram. Walang late fee o hidden charge.',
     example: '₱2,400 na interes at ₱2,690 na fee: ₱5,090 lahat.',
   },
   totalCost: {
     title: 'Kabuuang babayaran',
     meaning: 'Lahat ng babayaran mo, mula umpisa hanggang dulo.',
-    detail:
-      'Kasama ang lahat ng buwanang hulog at anumang babayaran sa tindahan.',
+    detail: 'Kasama ang lahat ng hulog at anumang babayaran sa tindahan.',
     example: '₱1,200 sa tindahan at 12 hulog na ₱900: ₱12,000 lahat.',
   },
   installment: {
-    title: 'Buwanang hulog',
-    meaning: 'Ang halagang babayaran mo bawat buwan.',
+    title: 'Hulog kada buwan',
+    meaning: 'Ang halagang babayaran mo kada buwan.',
     detail:
       'Walang butal na sentimo ang hulog, kaya puwedeng mas mataas nang kaunti ang huli.',
     example: 'Ang ₱11,690 sa 12 buwan ay 11 hulog na ₱974, tapos ₱976.',
   },
   payoff: {
-    title: 'Bayaran nang buo',
+    title: 'Bayaran lahat',
     meaning: 'Isang bayad para matapos na ang loan mo ngayon.',
     detail:
       'Hindi mo na babayaran ang interes pagkatapos ng susunod na due date, at walang penalty.',
     example:
-      'Kung 12 buwan ang loan at binuo mo sa ika-4, wala nang interes ang ika-5 hanggang ika-12.',
+      'Kung 12 buwan ang loan at binayaran mo lahat sa ika-4, wala nang interes ang ika-5 hanggang ika-12.',
   },
   coolingOff: {
     title: 'Cooling-off',
@@ -95,7 +94,7 @@ export const glossary: typeof english = {
     detail:
       'Ibalik ang net proceeds at wala kang interes o fee. Kung nagawa mo na ito nitong nakaraang taon, 3 araw lang at may interes ang mga araw na nagamit.',
     example:
-      '₱17,310 ang natanggap mo? Ibalik ang ₱17,310 at sarado na ang loan.',
+      '₱17,310 ang natanggap mo? Ibalik ang ₱17,310 at tapos na ang loan.',
   },
   creditLimit: {
     title: 'Credit limit',
@@ -104,7 +103,7 @@ export const glossary: typeof english = {
     detail:
       'Habang binabayaran mo ang hiniram, magagamit mo ulit ang halagang iyon.',
     example:
-      'Kung ₱20,000 ang limit at ₱5,000 ang gamit, may ₱15,000 ka pang magagastos.',
+      'Kung ₱20,000 ang limit at ₱5,000 ang nagamit, ₱15,000 ang natitirang limit.',
   },
   creditLine: {
     title: 'Credit line',
@@ -117,10 +116,10 @@ export const glossary: typeof english = {
   flexi: {
     title: 'Flexi',
     meaning:
-      'Ilipat ang susunod na due date, o dagdagan ang buwan para lumiit ang hulog.',
+      'I-move ang susunod na due date, o dagdagan ang buwan para lumiit ang hulog.',
     detail:
       'Isang beses kada 3 buwan sa loan na hindi overdue. Makikita mo muna kung may bayad.',
-    example: 'Sa 15 ang sahod? Iusog nang 5 araw ang hulog na due sa 10.',
+    example: 'Sa 15 ang sahod? I-move nang 5 araw ang hulog na due sa 10.',
   },
   cashback: {
     title: 'Cashback',
@@ -140,7 +139,8 @@ export const glossary: typeof english = {
     meaning: 'Ang level mo sa pagbabayad, mula 1 hanggang 5.',
     detail:
       'Bawat tier, bumababa ang interes sa mga susunod mong loan. Magbayad on time para umakyat.',
-    example: 'Ang cash rate ay 6.9% kada buwan sa Tier 1, at 4.14% sa Tier 5.',
+    example:
+      'Ang interes sa cash loan ay 6.9% kada buwan sa Tier 1, at 4.14% sa Tier 5.',
   },
   autoPay: {
     title: 'Auto-pay',

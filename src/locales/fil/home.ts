@@ -7,7 +7,7 @@ export const home: typeof english = {
   wallet: 'Wallet',
   onTimeCount: '{{streak}} on time',
   limit: {
-    available: 'Puwede pang gamitin',
+    available: 'Natitirang limit',
     used: '{{amount}} nagamit',
     total: '{{amount}} limit',
   },
@@ -17,15 +17,15 @@ export const home: typeof english = {
     scan: 'Scan to Pay',
   },
   nextPayment: {
-    title: 'Susunod na bayad · {{date}}',
-    installment: '{{title}} · {{seq}}/{{termMonths}}',
+    title: 'Susunod na hulog · {{date}}',
+    installment: '{{title}} · {{seq}}\u00a0sa\u00a0{{termMonths}}',
     pay: 'Magbayad',
   },
   noLoans: {
     title: 'Wala ka pang loan',
     message:
       'Handa na ang limit mo. Makikita mo ang bawat piso bago ka pumayag.',
-    apply: 'Mag-apply ng loan',
+    apply: 'Gamitin ang limit',
     choose: 'Ano ang kailangan mo?',
     shop: 'Bumili nang hulugan',
     shopHint: 'Sa tindahan, may mga 0%',
@@ -37,10 +37,10 @@ export const home: typeof english = {
     hint: 'Mag-scan ngayon, bayaran sa susunod na buwan nang walang interes',
   },
   blocked: {
-    title: 'Hindi muna puwedeng humiram',
+    title: 'Naka-pause ang paghiram',
     rooted:
       'Rooted o jailbroken ang phone na ito. Puwede mo pa ring tingnan at bayaran ang mga loan mo.',
-    openChat: 'Buksan ang chat',
+    openChat: 'Mag-chat sa amin',
     openDeletion: 'Tingnan ang request ko',
   },
 };

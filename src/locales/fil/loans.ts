@@ -1,9 +1,9 @@
 import type { loans as english } from '../en/loans';
 
 export const loans: typeof english = {
-  pay: 'Bayaran ang {{amount}}',
+  pay: 'Bayaran: {{amount}}',
   leftToPay: 'Natitirang babayaran',
-  totalPaid: 'Total na naibayad',
+  totalPaid: 'Kabuuang naibayad',
   paidCount: '{{paidCount}} sa {{termMonths}} ang bayad na',
   availableAgain: '{{reason}}. Puwede na simula {{date}}.',
   names: {
@@ -109,9 +109,9 @@ export const loans: typeof english = {
   },
   certificate: {
     title: 'Certificate',
-    heading: 'Patunay na fully paid',
+    heading: 'Patunay na bayad na lahat',
     statement:
-      'Patunay ito mula sa {{lenderName}} na fully paid na si {{borrowerName}} at wala na siyang utang sa loan na ito.',
+      'Patunay ito mula sa {{lenderName}} na nabayaran na lahat ni {{borrowerName}} ang loan na ito, at wala na siyang utang dito.',
     loan: 'Loan',
     paidOffDate: 'Natapos noong',
     number: 'Loan number\n{{loanId}}',

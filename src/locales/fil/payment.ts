@@ -19,7 +19,7 @@ export const payment: typeof english = {
     cashbackHint: 'May {{amount}} cashback kung bayad ka na sa {{date}}',
     previewFailed: 'Hindi ma-load kung saan mapupunta ang bayad',
     outcomeUnknown:
-      'Hindi pa ma-confirm ang bayad. Pindutin lang ulit ang Bayaran. Hindi ito madodoble.',
+      'Hindi pa ma-confirm ang bayad. I-tap lang ulit ang Bayaran. Hindi ito madodoble.',
     ended: {
       title: 'Wala nang babayaran',
       message: 'Wala ka nang utang sa loan na ito.',
@@ -31,7 +31,7 @@ export const payment: typeof english = {
   },
   payoff: {
     savings: 'Makakatipid ka ng {{savings}}',
-    closesLoan: 'Fully paid ka na pagkatapos nito',
+    closesLoan: 'Bayad na lahat pagkatapos nito',
     noPenalty: 'Walang penalty kahit maaga kang magbayad.',
     coolingOff:
       'Hanggang {{date}} lang ang cooling-off price na ito. Wala itong cashback o streak.',
@@ -48,7 +48,7 @@ export const payment: typeof english = {
   groupHints: {
     ewallet: 'GCash, Maya at iba pa',
     bank: 'BDO, BPI at iba pa',
-    counter: '7-Eleven, Bayad at iba pa',
+    counter: '7-Eleven, Bayad Center at iba pa',
     qr: 'I-scan sa kahit anong bank app',
   },
   postingTime: {
@@ -101,7 +101,7 @@ export const payment: typeof english = {
     open: 'Buksan ang {{name}}',
     openFailed: 'Hindi mabuksan ang {{name}}. Pakisubukan ulit.',
     steps: {
-      first: 'Pindutin ang “Buksan ang {{name}}”.',
+      first: 'I-tap ang “Buksan ang {{name}}”.',
       second: 'Mag-log in at i-confirm ang {{amount}} para sa Gaan.',
       third: 'Bumalik dito para sa resibo mo.',
     },
@@ -151,12 +151,12 @@ export const payment: typeof english = {
     titles: {
       paid: 'Pasok na ang bayad',
       closed: 'Bayad na lahat!',
-      cashIn: 'Pumasok ang cash-in',
+      cashIn: 'Pasok na ang cash-in',
     },
     amount: 'Halagang ibinayad',
-    number: 'Receipt no.',
+    number: 'Resibo no.',
     paidAt: 'Petsa',
-    method: 'Binayaran sa',
+    method: 'Binayaran gamit',
     providerRef: 'Reference ng payment partner',
     amountDiffers:
       '{{amount}} ang inilagay mo, pero iba ang pumasok. Ang pumasok ang binilang namin.',

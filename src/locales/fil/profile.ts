@@ -23,7 +23,7 @@ export const profile: typeof english = {
     ownAccount: 'Dapat nakapangalan sa iyo ang account.',
     add: 'Mag-add ng account',
     save: 'I-save ang account',
-    pinMessage: 'Kumpirmahin na puwedeng ipadala rito ang pera mo.',
+    pinMessage: 'I-confirm na puwedeng ipadala rito ang pera mo.',
     added: 'Na-add na ang account',
     loadFailed: 'Hindi ma-load ang mga account mo',
     remove: 'Tanggalin',
@@ -51,7 +51,7 @@ export const profile: typeof english = {
     choose: {
       title: 'Pumili ng 6-digit na PIN',
       message:
-        'Pangkumpirma ito ng loan at payout. Huwag gamitin ang birthday mo.',
+        'Pang-confirm ito ng loan at withdrawal. Huwag gamitin ang birthday mo.',
     },
     confirm: {
       title: 'Ilagay ulit',

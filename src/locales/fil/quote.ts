@@ -2,7 +2,7 @@ import type { quote as english } from '../en/quote';
 
 export const quote: typeof english = {
   cashTitle: 'Cash loan',
-  purchaseTitle: 'Hulugan mo',
+  purchaseTitle: 'Hulugan',
   eachMonth: 'Hulog mo kada buwan',
   term: 'Tagal ng hulugan',
   months_one: '{{count}} buwan',
@@ -21,7 +21,7 @@ export const quote: typeof english = {
   pinMessage: '{{amount}} kada buwan, {{months}}.\n{{total}} lahat-lahat.',
   rootedDevice:
     'Hindi puwedeng humiram sa rooted o jailbroken na phone. Puwede pa ring magbayad.',
-  nextPayment: 'Susunod na bayad',
+  nextPayment: 'Susunod na hulog',
   viewLoan: 'Tingnan ang loan ko',
   refusals: {
     limit_exceeded: {
@@ -42,7 +42,7 @@ export const quote: typeof english = {
     },
   },
   lines: {
-    youReceive: 'Makukuha mo',
+    youReceive: 'Matatanggap mo',
     price: 'Presyo ng item',
     cashPrice: 'Presyo kung cash',
     loanAmount: 'Halaga ng loan',
@@ -71,12 +71,12 @@ export const quote: typeof english = {
     cost: 'Magkano lahat',
     parties: 'Tungkol sa loan na ito',
     rights: 'Dapat mong malaman',
-    borrower: 'Nanghiram',
+    borrower: 'Borrower',
     item: 'Item',
     store: 'Tindahan',
     quoteDate: 'Petsa',
     acceptedAt: 'Tinanggap',
-    lender: 'Nagpahiram',
+    lender: 'Lender',
     secRegistration: 'SEC registration',
     certificateOfAuthority: 'Certificate of Authority',
     address: 'Address',
@@ -91,14 +91,14 @@ export const quote: typeof english = {
     rowDetail:
       'Interes {{interest}}\nPrincipal {{principal}}\nNatitira {{balance}}',
     feeTiming: {
-      cash: 'Ibabawas ang processing fee sa cash na ipapadala namin. Hindi ito kasama sa buwanang hulog.',
+      cash: 'Ibabawas ang processing fee sa cash na ipapadala namin. Hindi ito kasama sa hulog kada buwan.',
       installment:
-        'Sa tindahan binabayaran ang down payment at processing fee, kung meron. Hindi ito kasama sa buwanang hulog.',
+        'Sa tindahan binabayaran ang down payment at processing fee, kung meron. Hindi ito kasama sa hulog kada buwan.',
     },
     noOtherCharges:
-      'Walang late fee, payment fee o penalty sa maagang pagbabayad. Sagot ng nagpahiram ang stamp tax.',
+      'Walang late fee, payment fee o penalty sa maagang pagbabayad. Sagot ng lender ang stamp tax.',
     earlyPayoff:
-      'Puwede mong bayaran nang buo kahit kailan, at hindi na sisingilin ang interes ng mga susunod na buwan. Sa cooling-off period, wala ka ring processing fee.',
+      'Puwede mong bayaran lahat kahit kailan, at hindi na sisingilin ang interes ng mga susunod na buwan. Sa cooling-off period, wala ka ring processing fee.',
     readTerms: 'Basahin ang terms',
     share: 'I-save o i-share',
   },
@@ -107,7 +107,7 @@ export const quote: typeof english = {
     cashierTitle: 'Ipakita sa cashier',
     code: 'Purchase code',
     qrLabel: 'QR code na ii-scan ng cashier',
-    deadline: 'Valid hanggang {{time}}.\nPaglampas, libre itong maca-cancel.',
+    deadline: 'Valid hanggang {{time}}.\nPaglampas, maka-cancel nang libre.',
     redeem: {
       inStore: 'Ipakita ang code sa cashier',
       online: 'Ilagay ang code sa checkout ng tindahan',
@@ -121,7 +121,7 @@ export const quote: typeof english = {
     dueAtStore: 'Magbayad muna ng {{amount}} sa tindahan',
     openCheckout: 'Buksan ang checkout',
     checkoutFailed:
-      'Hindi namin mabuksan ang site ng tindahan. Kopyahin ang code at ikaw na ang magbukas.',
+      'Hindi namin mabuksan ang site ng tindahan. I-copy ang code at ikaw na ang magbukas.',
     backToShop: 'Bumalik sa Shop',
     cancel: {
       action: 'I-cancel ang pagbili',
@@ -134,7 +134,7 @@ export const quote: typeof english = {
       inStore: 'Sa iyo na!',
       online: 'Parating na!',
       message:
-        'Na-confirm na ng {{store}} ang binili mo. Ire-remind ka namin bago ang bawat due date.',
+        'Na-confirm na ng {{store}} ang binili mo. May paalala kami bago ang bawat due date.',
     },
     cancelled: {
       title: 'Na-cancel ang pagbili',
@@ -145,9 +145,9 @@ export const quote: typeof english = {
         'Hindi ito nakuha sa loob ng 7 araw. Wala kang utang dito, at bumalik na ang limit\u00a0mo.',
     },
     returned: {
-      title: 'Naibalik ang item',
-      message: 'Cancelled na ang loan, at bumalik na ang limit\u00a0mo.',
-      storeRefund: 'Ibabalik ng tindahan',
+      title: 'Na-return ang item',
+      message: 'Na-cancel ang loan, at bumalik na ang limit\u00a0mo.',
+      storeRefund: 'Refund ng tindahan',
       walletRefund: 'Napunta sa wallet mo',
     },
   },

@@ -3,11 +3,11 @@ import type { scan as english } from '../en/scan';
 export const scan: typeof english = {
   title: 'Scan to Pay',
   hint: 'Itapat sa QR Ph ng tindahan',
-  available: '{{amount}} pa ang limit',
+  available: 'Natitirang limit: {{amount}}',
   blocked: 'Naka-pause ang Scan to Pay',
   offlineMessage: 'Bubukas ang scanner pag online ka na.',
   scanAgain: 'I-scan ulit',
-  seeLoans: 'Tingnan ang loans',
+  seeLoans: 'Tingnan ang mga loan',
   payAmount: 'Bayaran ang {{amount}}',
   storeFee: 'Fee ng tindahan',
   billDue: 'Due date ng bill',
@@ -50,7 +50,7 @@ export const scan: typeof english = {
     title: 'Resibo',
     titles: {
       pending: 'Binabayaran pa…',
-      paid: 'Bayad na',
+      paid: 'Nabayaran na ang tindahan',
       partlyRefunded: 'May na-refund',
       refunded: 'Na-refund',
       failed: 'Hindi natuloy ang bayad',
@@ -63,13 +63,13 @@ export const scan: typeof english = {
       refunded:
         'Ibinabawas muna sa bill mo ang refund. Sa wallet mo napupunta ang sobra.',
       failed:
-        'Hindi nabayaran ang tindahan. Wala kang utang dito, at balik na ang limit mo.',
+        'Hindi nabayaran ang tindahan. Wala kang utang dito, at bumalik na ang limit mo.',
     },
     showCashier: 'Ipakita ito sa cashier.',
     store: 'Tindahan',
     date: 'Petsa',
     tip: 'Tip',
-    total: 'Total ng binili',
+    total: 'Kabuuang binili',
     walletRefund: 'Napunta sa wallet mo',
     reference: 'Reference',
     seeBill: 'Bill ko',
@@ -77,7 +77,7 @@ export const scan: typeof english = {
   },
   creditLine: {
     title: 'Credit line',
-    periods: { thisMonth: 'Ngayon', pastBills: 'Dating bill' },
+    periods: { thisMonth: 'Buwang ito', pastBills: 'Dating bill' },
     nextBillDue: 'Bili ngayon, bayad sa',
     unpaidPastBill: 'May {{amount}} ka pang babayaran sa bill ng {{month}}.',
     openBill: 'Tingnan ang bill',

@@ -40,7 +40,7 @@ export const shop: typeof english = {
   empty: {
     title: 'Wala pang partner na tindahan',
     message: 'Magagamit ang cash loan kahit saang tindahan.',
-    action: 'Kumuha ng cash',
+    action: 'Humiram ng cash',
   },
   offers: {
     title: 'Para sa iyo',

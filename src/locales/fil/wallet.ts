@@ -14,10 +14,10 @@ export const wallet: typeof english = {
   },
   history: {
     title: 'History',
-    balanceAfter: 'Balance {{amount}}',
+    balanceAfter: 'Laman: {{amount}}',
     emptyTitle: 'Wala pang history',
     emptyMessage:
-      'Mag-cash in para isang pindot lang ang bayad. Dito rin pumapasok ang cashback mo.',
+      'Mag-cash in para isang tap lang ang bayad. Dito rin pumapasok ang cashback mo.',
     kinds: {
       cashin: 'Cash-in',
       payment: 'Bayad',
@@ -32,7 +32,7 @@ export const wallet: typeof english = {
     hint: 'Wala kaming dagdag na fee.',
     suggestions: 'Pumili ng halaga',
     methodTitle: 'Mag-cash in gamit ang',
-    chooseMethod: 'Pumili ng paraan ng cash in',
+    chooseMethod: 'Pumili ng paraan ng cash-in',
   },
   withdraw: {
     title: 'Withdraw',

@@ -6,5 +6,5 @@ export const shopErrors: typeof english = {
   purchase_expired: 'Hindi nakuha ang item sa loob ng 7 araw.',
   purchase_not_handed_over: 'Hindi pa naibibigay ang item na ito.',
   purchase_return_closed:
-    'Hanggang 30 araw lang mula nang makuha ang item puwedeng magsauli.',
+    'Hanggang 30 araw lang mula nang makuha ang item puwedeng mag-return.',
 };
