@@ -3,6 +3,7 @@ import { renderScreen } from '../../../test/render';
 import { createTestServer } from '../../../test/server';
 import { TEST_PHONE } from '../../../test/server/fixtures/auth';
 import { en } from '../../locales/en';
+import { fil } from '../../locales/fil';
 import { WelcomeScreen } from './WelcomeScreen';
 
 function renderWelcome(server = createTestServer()) {
@@ -72,6 +73,36 @@ test('switches to Filipino and stores the choice', async () => {
   expect(await screen.findByText('Ipadala ang code ko')).toBeVisible();
   expect(await services.storage.getItem('preferences.language')).toBe('fil');
 });
+
+test('translates a validation error after a language change', async () => {
+  await renderWelcome();
+  await submitPhone('');
+  await screen.findByText(en.auth.welcome.phoneRequired);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Filipino' }));
+
+  expect(await screen.findByText(fil.auth.welcome.phoneRequired)).toBeVisible();
+});
+
+test.each([
+  ['field', [{ field: 'phone', code: 'phone_invalid' as const }]],
+  ['form', []],
+])(
+  'translates a server %s error after a language change',
+  async (_scope, fieldErrors) => {
+    await renderWelcome(
+      createTestServer().refuse('post', '/auth/code', 'phone_invalid', 422, {
+        fieldErrors,
+      })
+    );
+    await submitPhone('0281234567');
+    await screen.findByText(en.errors.phone_invalid);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Filipino' }));
+
+    expect(await screen.findByText(fil.errors.phone_invalid)).toBeVisible();
+  }
+);
 
 test('opens the privacy notice before sign-in', async () => {
   const { navigations } = await renderWelcome();

@@ -1,15 +1,6 @@
-import {
-  Controller,
-  useForm,
-  useFormState,
-  type FieldError,
-} from 'react-hook-form';
+import { Controller, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  useErrorMessage,
-  useFormErrorHandler,
-  useOfflineReason,
-} from '../../../hooks';
+import { useFormErrorHandler, useOfflineReason } from '../../../hooks';
 import { Button, Notice, Stack, TextField } from '../../common';
 import { useSendCodeMutation } from '../hooks/useSendCodeMutation';
 import type { AuthParamList } from '../routes';
@@ -27,13 +18,6 @@ export function PhoneForm({ onCodeSent }: PhoneFormProps) {
   const form = useForm({ defaultValues: { phone: '' } });
   const { errors } = useFormState({ control: form.control });
   const handleError = useFormErrorHandler(form);
-  const getErrorMessage = useErrorMessage();
-
-  // Translated on render, since the language can change on this screen.
-  const describeError = ({ type }: FieldError) =>
-    type === 'required'
-      ? t('auth.welcome.phoneRequired')
-      : getErrorMessage(type);
 
   const handleSubmit = () => {
     if (!sendCode.isPending) {
@@ -51,7 +35,7 @@ export function PhoneForm({ onCodeSent }: PhoneFormProps) {
       <Controller
         control={form.control}
         name="phone"
-        rules={{ required: true }}
+        rules={{ required: t('auth.welcome.phoneRequired') }}
         render={({ field, fieldState }) => (
           <TextField
             ref={field.ref}
@@ -63,16 +47,14 @@ export function PhoneForm({ onCodeSent }: PhoneFormProps) {
             autoComplete="tel"
             maxLength={MAX_PHONE_LENGTH}
             value={field.value}
-            error={fieldState.error && describeError(fieldState.error)}
+            error={fieldState.error?.message}
             onChangeText={field.onChange}
             onBlur={field.onBlur}
             onSubmitEditing={handleSubmit}
           />
         )}
       />
-      {errors.root && (
-        <Notice tone="danger" message={getErrorMessage(sendCode.error)} />
-      )}
+      {errors.root && <Notice tone="danger" message={errors.root.message} />}
       <Button
         label={t('auth.welcome.sendCode')}
         isLoading={sendCode.isPending}

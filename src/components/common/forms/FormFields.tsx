@@ -25,7 +25,7 @@ export function useRequiredField<Value extends string = string>(
   return {
     value: field.value as Value | '',
     onChange,
-    // An error's type is its code. Translating it here follows a language change.
+    // `field_required` is an error code; the other types bring their message.
     error:
       error && t(`errors.${error.type}`, { defaultValue: error.message ?? '' }),
   };
