@@ -78,3 +78,14 @@ test('shows both refunds of a return', async () => {
   expect(await screen.findByText('₱7,844.20')).toBeOnTheScreen();
   expect(screen.getByText('₱964.26')).toBeOnTheScreen();
 });
+
+test('omits the refunds of a return that has none', async () => {
+  await renderPurchase({
+    status: 'returned',
+    cancellationReason: 'returned',
+    dueAtStore: '0.00',
+    walletRefund: '0.00',
+  });
+  await screen.findByText('Item returned');
+  expect(screen.queryByText('₱0.00')).toBeNull();
+});

@@ -1,3 +1,4 @@
+import Decimal from 'decimal.js';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../types';
 import { formatPeso } from '../../../utils';
@@ -28,6 +29,16 @@ export function PurchaseResult({ purchase }: PurchaseResultProps) {
     );
   }
   if (reason === 'returned') {
+    const refunds = [
+      {
+        label: t('quote.purchase.returned.storeRefund'),
+        amount: purchase.dueAtStore,
+      },
+      {
+        label: t('quote.purchase.returned.walletRefund'),
+        amount: purchase.walletRefund,
+      },
+    ].filter(({ amount }) => new Decimal(amount).gt(0));
     return (
       <ResultView
         status="success"
@@ -35,16 +46,13 @@ export function PurchaseResult({ purchase }: PurchaseResultProps) {
         title={t('quote.purchase.returned.title')}
         message={t('quote.purchase.returned.message')}
       >
-        <ListCard hasDividers={false}>
-          <DetailRow
-            label={t('quote.purchase.returned.storeRefund')}
-            value={formatPeso(purchase.dueAtStore)}
-          />
-          <DetailRow
-            label={t('quote.purchase.returned.walletRefund')}
-            value={formatPeso(purchase.walletRefund)}
-          />
-        </ListCard>
+        {refunds.length > 0 && (
+          <ListCard hasDividers={false}>
+            {refunds.map(({ label, amount }) => (
+              <DetailRow key={label} label={label} value={formatPeso(amount)} />
+            ))}
+          </ListCard>
+        )}
       </ResultView>
     );
   }
