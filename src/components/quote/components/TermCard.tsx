@@ -2,7 +2,7 @@ import { memo, startTransition, useCallback, useOptimistic } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../types';
 import { formatPeso } from '../../../utils';
-import { Amount, Card, Slider, Text } from '../../common';
+import { Amount, Card, Slider, Text, useIsNarrowWindow } from '../../common';
 import { findTerm } from '../utils/terms';
 
 interface TermCardProps {
@@ -36,6 +36,7 @@ const TermCardContent = memo(function TermCardContent({
   onChange,
 }: TermCardProps) {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const formatMonths = (count?: number) => t('quote.months', { count });
   const months = formatMonths(pricing.termMonths);
   const handleChange = (index: number) =>
@@ -47,7 +48,11 @@ const TermCardContent = memo(function TermCardContent({
         {t('quote.eachMonth')}
       </Text>
       <Amount value={pricing.monthlyInstallment} />
-      <Text variant="bodySmall" color="textSecondary" align="center">
+      <Text
+        variant={isNarrowWindow ? 'caption' : 'bodySmall'}
+        color="textSecondary"
+        align="center"
+      >
         {pricing.termMonths === 1
           ? t('quote.forMonths', { months })
           : t('quote.forMonthsWithLast', {
