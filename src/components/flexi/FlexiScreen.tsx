@@ -15,14 +15,13 @@ import {
   Notice,
   ResultView,
   Screen,
-  SkeletonHero,
-  SkeletonList,
   Text,
 } from '../common';
 import { OfflineNotice, QueryContent } from '../data';
 import { useRefusalMessage } from '../loans';
 import { FlexiEditor } from './components/FlexiEditor';
 import { FlexiHistory } from './components/FlexiHistory';
+import { FlexiSkeleton } from './components/FlexiSkeleton';
 import { useFlexiPreviewQuery } from './hooks/useFlexiPreviewQuery';
 import { useFlexiSelection } from './hooks/useFlexiSelection';
 
@@ -125,15 +124,7 @@ export function FlexiScreen({ navigation, route }: ScreenProps<'Flexi'>) {
       {...refresh}
     >
       <OfflineNotice query={query} />
-      <QueryContent
-        query={query}
-        skeleton={
-          <>
-            <SkeletonHero />
-            <SkeletonList />
-          </>
-        }
-      >
+      <QueryContent query={query} skeleton={<FlexiSkeleton />}>
         {({ block, schedule, history }) => (
           <>
             {block ? (

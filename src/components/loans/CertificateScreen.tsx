@@ -10,12 +10,11 @@ import {
   Divider,
   Illustration,
   Screen,
-  SkeletonHero,
-  SkeletonList,
   Stack,
   Text,
 } from '../common';
 import { OfflineNotice, QueryContent } from '../data';
+import { CertificateSkeleton } from './components/CertificateSkeleton';
 import { useCertificateDocument } from './hooks/useCertificateDocument';
 import { useCertificateQuery } from './hooks/useLoanQueries';
 
@@ -55,15 +54,7 @@ export function CertificateScreen({
       {...refresh}
     >
       <OfflineNotice query={query} />
-      <QueryContent
-        query={query}
-        skeleton={
-          <>
-            <SkeletonHero />
-            <SkeletonList />
-          </>
-        }
-      >
+      <QueryContent query={query} skeleton={<CertificateSkeleton />}>
         {(certificate) => {
           const { title, statement, loanRows, notes } =
             buildDocument(certificate);

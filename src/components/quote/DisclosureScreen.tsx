@@ -2,8 +2,9 @@ import Share from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { useRefresh, useSharing } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
-import { Button, Screen, SkeletonCard, SkeletonList } from '../common';
+import { Button, Screen } from '../common';
 import { OfflineNotice, QueryContent } from '../data';
+import { DisclosureSkeleton } from './components/DisclosureSkeleton';
 import { DisclosureStatement } from './components/DisclosureStatement';
 import { useDisclosureContent } from './hooks/useDisclosureContent';
 import { useDisclosureQuery } from './hooks/useQuoteQueries';
@@ -40,15 +41,7 @@ export function DisclosureScreen({
       }
     >
       <OfflineNotice query={disclosure} />
-      <QueryContent
-        query={disclosure}
-        skeleton={
-          <>
-            <SkeletonCard />
-            <SkeletonList />
-          </>
-        }
-      >
+      <QueryContent query={disclosure} skeleton={<DisclosureSkeleton />}>
         {(data) => <DisclosureStatement statement={data} />}
       </QueryContent>
     </Screen>

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation';
-import { Screen, SkeletonHero, SkeletonList } from '../common';
+import { Screen } from '../common';
 import { QueryContent } from '../data';
 import { QuotePlan } from './components/QuotePlan';
+import { QuoteSkeleton } from './components/QuoteSkeleton';
 import { useQuotePreviewQuery } from './hooks/useQuoteQueries';
 import { findTerm } from './utils/terms';
 
@@ -25,15 +26,7 @@ export function QuoteScreen({ navigation, route }: ScreenProps<'Quote'>) {
   if (preview.data === undefined || pricing === undefined) {
     return (
       <Screen title={title} onBack={navigation.goBack}>
-        <QueryContent
-          query={preview}
-          skeleton={
-            <>
-              <SkeletonHero />
-              <SkeletonList rowCount={4} />
-            </>
-          }
-        >
+        <QueryContent query={preview} skeleton={<QuoteSkeleton />}>
           {() => null}
         </QueryContent>
       </Screen>

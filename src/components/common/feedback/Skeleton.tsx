@@ -77,6 +77,20 @@ function SkeletonRow() {
   );
 }
 
+/** The shape of DetailRows. It goes inside a Skeleton. */
+export function SkeletonDetailRows({ rowCount }: { rowCount: number }) {
+  return (
+    <Stack gap={20} style={{ alignSelf: 'stretch' }}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Row key={index} justify="space-between">
+          <SkeletonBlock width={index % 2 === 0 ? '35%' : '45%'} />
+          <SkeletonBlock width="25%" />
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
 export function SkeletonHero() {
   return (
     <Skeleton>
@@ -100,13 +114,8 @@ export function SkeletonResult() {
           <SkeletonBlock width="45%" height={22} />
           <SkeletonBlock width="60%" height={40} radius={12} />
         </Stack>
-        <Card gap={20}>
-          {[0, 1].map((index) => (
-            <Row key={index} justify="space-between">
-              <SkeletonBlock width="25%" />
-              <SkeletonBlock width="45%" />
-            </Row>
-          ))}
+        <Card>
+          <SkeletonDetailRows rowCount={2} />
         </Card>
       </Skeleton>
     </Stack>

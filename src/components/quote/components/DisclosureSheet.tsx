@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../types';
-import { Button, Sheet, SkeletonCard } from '../../common';
+import { Button, Sheet } from '../../common';
 import { QueryContent } from '../../data';
+import { DisclosureSkeleton } from './DisclosureSkeleton';
 import { DisclosureStatement } from './DisclosureStatement';
 
 interface DisclosureSheetProps {
@@ -42,7 +43,7 @@ export function DisclosureSheet({
         </>
       }
     >
-      <QueryContent query={quote} skeleton={<SkeletonCard />}>
+      <QueryContent query={quote} skeleton={<DisclosureSkeleton />}>
         {(statement) => <DisclosureStatement statement={statement} />}
       </QueryContent>
     </Sheet>
