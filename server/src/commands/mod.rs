@@ -1,13 +1,15 @@
 //! The commands of the production binary.
 
 mod import;
+mod ledger;
 mod reencrypt;
 mod serve;
 mod staff;
 
 use std::path::PathBuf;
 
-use anyhow::{Context, ensure};
+use anyhow::Context;
+use chrono::NaiveDate;
 use clap::{Args, Subcommand};
 use sqlx::PgPool;
 
@@ -15,7 +17,6 @@ use crate::{
     database::{MIGRATOR, connect_pool},
     domain::{calendar::to_business_date, phone::MobileNumber},
     http::build_openapi_document,
-    ledger::reconcile_ledger,
     providers::{Clock, SystemClock},
     secrets::{SecretSettings, Secrets},
 };
@@ -28,6 +29,14 @@ pub enum Command {
     Migrate(DatabaseSettings),
     /// Checks every wallet, loan and used credit against the ledger.
     Reconcile(DatabaseSettings),
+    /// Lists what stores owe back after returns and overpayments.
+    ListStoreDebts {
+        /// The first business date to list, as YYYY-MM-DD.
+        #[arg(long)]
+        since: NaiveDate,
+        #[command(flatten)]
+        database: DatabaseSettings,
+    },
     /// Lets a phone number sign in to the Agent Console.
     AddAgent(staff::StaffArguments),
     /// Lets a phone number sign in to one store's checkout.
@@ -93,7 +102,12 @@ impl Command {
         match self {
             Self::Serve(arguments) => serve::run_server(*arguments).await?,
             Self::Migrate(database) => MIGRATOR.run(&database.connect().await?).await?,
-            Self::Reconcile(database) => print_differences(&database.connect().await?).await?,
+            Self::Reconcile(database) => {
+                ledger::print_differences(&database.connect().await?).await?
+            }
+            Self::ListStoreDebts { since, database } => {
+                ledger::print_store_debts(&database.connect().await?, since).await?
+            }
             Self::AddAgent(staff) => staff::add_staff(&staff, None, now).await?,
             Self::AddCashier { staff, store } => {
                 staff::add_staff(&staff, Some(&store), now).await?
@@ -118,18 +132,4 @@ impl Command {
         }
         Ok(())
     }
-}
-
-async fn print_differences(pool: &PgPool) -> anyhow::Result<()> {
-    let differences = reconcile_ledger(pool).await?;
-    for difference in &differences {
-        println!("{difference}");
-    }
-    ensure!(
-        differences.is_empty(),
-        "{} balances differ from the ledger",
-        differences.len()
-    );
-    println!("Every balance matches the ledger.");
-    Ok(())
 }

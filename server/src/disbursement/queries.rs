@@ -128,3 +128,15 @@ pub(super) async fn has_sent_disbursement(
     .fetch_one(executor)
     .await
 }
+
+pub(super) async fn list_failed_attempts(
+    executor: impl PgExecutor<'_>,
+    loan_id: Option<Uuid>,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT id FROM disbursements WHERE loan_id = $1 AND status = 'failed'",
+        loan_id
+    )
+    .fetch_all(executor)
+    .await
+}

@@ -6,7 +6,9 @@ use uuid::Uuid;
 
 use super::{
     outcome::record_failure,
-    queries::{Disbursement, DisbursementStatus, find_disbursement, mark_submitted},
+    queries::{
+        Disbursement, DisbursementStatus, find_disbursement, list_failed_attempts, mark_submitted,
+    },
 };
 use crate::{
     AppState,
@@ -33,8 +35,11 @@ impl Job for SendDisbursement {
         let Some(disbursement) = find_sending_disbursement(state, id).await? else {
             return Ok(JobOutcome::Done);
         };
-        if !disbursement.is_submitted && !mark_submitted(&state.pool, id).await? {
-            return Ok(JobOutcome::Done);
+        if !disbursement.is_submitted {
+            look_up_failed_attempts(state, &disbursement).await?;
+            if !mark_submitted(&state.pool, id).await? {
+                return Ok(JobOutcome::Done);
+            }
         }
         match find_or_create_transaction(state, &disbursement).await? {
             Some(update) => apply_gateway_update(state, &update).await?,
@@ -55,6 +60,17 @@ async fn find_sending_disbursement(
 ) -> sqlx::Result<Option<Disbursement>> {
     let disbursement = find_disbursement(&state.pool, id).await?;
     Ok(disbursement.filter(|disbursement| disbursement.status == DisbursementStatus::Sending))
+}
+
+/// An earlier attempt can succeed after all and lose its callback. Applying that success deletes
+/// `retry`, so the store is not paid twice.
+async fn look_up_failed_attempts(state: &AppState, retry: &Disbursement) -> anyhow::Result<()> {
+    for reference in list_failed_attempts(&state.pool, retry.loan_id).await? {
+        if let Some(update) = state.providers.gateway.find_transaction(reference).await? {
+            apply_gateway_update(state, &update).await?;
+        }
+    }
+    Ok(())
 }
 
 /// Returns `None` if the gateway refuses the disbursement and a lookup confirms that it has none.

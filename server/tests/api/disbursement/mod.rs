@@ -5,6 +5,7 @@ mod withdrawal;
 use chrono::TimeDelta;
 use gaan_server::providers::GatewayTransaction;
 use serde_json::json;
+use uuid::Uuid;
 
 use crate::support::TestApp;
 
@@ -20,8 +21,11 @@ fn list_gateway_transactions(app: &TestApp) -> Vec<GatewayTransaction> {
 /// Runs the due jobs, then sends a callback for the gateway's first transaction.
 async fn report_outcome(app: &TestApp, status: &str) {
     app.run_jobs().await;
-    let event =
-        json!({ "paymentId": list_gateway_transactions(app)[0].reference, "status": status });
+    send_outcome(app, list_gateway_transactions(app)[0].reference, status).await;
+}
+
+async fn send_outcome(app: &TestApp, reference: Uuid, status: &str) {
+    let event = json!({ "paymentId": reference, "status": status });
     app.anonymous
         .post("/dev/gateway/events", event)
         .await
