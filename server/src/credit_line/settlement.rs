@@ -23,7 +23,7 @@ pub async fn apply_payment_update(state: &AppState, update: &GatewayTransaction)
         return Ok(());
     };
     if update.status == TransactionStatus::Succeeded {
-        post_purchase(&mut transaction, &purchase, Some(&update.provider_ref)).await?;
+        post_purchase(&mut transaction, &purchase, Some(update)).await?;
     } else {
         reverse_purchase(&mut transaction, &purchase).await?;
     }
@@ -60,11 +60,12 @@ pub async fn lock_purchase(
 }
 
 /// Bills the purchase once, also if it was reversed before the success arrived. Returns the
-/// bill's loan id.
+/// bill's loan id. If `success` reports another amount, the borrower owes what they confirmed and
+/// the difference stays in `Payables`.
 pub async fn post_purchase(
     transaction: &mut BorrowerTransaction,
     purchase: &CreditPurchase,
-    provider_ref: Option<&str>,
+    success: Option<&GatewayTransaction>,
 ) -> ApiResult<Uuid> {
     if let Some(loan_id) = purchase.loan_id {
         return Ok(loan_id);
@@ -74,13 +75,18 @@ pub async fn post_purchase(
     }
     let (id, amount) = (purchase.id, purchase.amount);
     let loan_id = add_to_current_bill(transaction, amount, EntryKind::CreditPurchase, id).await?;
+    let sent_amount = success.map_or(amount, |success| success.amount);
+    if sent_amount != amount {
+        tracing::error!(purchase_id = %id, requested = %amount, sent = %sent_amount,
+            "gateway sent another amount; the difference stays in payables");
+    }
     let entry = JournalEntry::new(EntryKind::Disbursement).with_reference(id);
-    transaction.record_entry(&entry.post(Account::Payables, Account::Gateway, amount));
+    transaction.record_entry(&entry.post(Account::Payables, Account::Gateway, sent_amount));
     sqlx::query!(
         "UPDATE credit_purchases SET status = 'posted', loan_id = $2, provider_ref = $3 WHERE id = $1",
         id,
         loan_id,
-        provider_ref,
+        success.map(|success| &success.provider_ref),
     )
     .execute(transaction.connection())
     .await?;

@@ -129,3 +129,25 @@ async fn reconcile_finds_hold_without_pending_purchase() {
     let differences = gaan_server::ledger::reconcile_ledger(pool).await.unwrap();
     assert_eq!(differences[0].balance_name, "credit_hold");
 }
+
+#[tokio::test]
+async fn ledger_records_the_amount_that_the_gateway_sent() {
+    let shopper = Shopper::start().await;
+    let purchase_id = shopper.start_purchase("500").await;
+    let event =
+        serde_json::json!({ "paymentId": purchase_id, "status": "succeeded", "amount": "510.00" });
+    shopper
+        .app
+        .anonymous
+        .post("/dev/gateway/events", event)
+        .await
+        .expect_success();
+
+    let sent: String =
+        sqlx::query_scalar("SELECT amount::text FROM postings WHERE credit_account = 'gateway'")
+            .fetch_one(&shopper.app.state.pool)
+            .await
+            .unwrap();
+    assert_eq!(sent, "510.00");
+    shopper.assert_balances("4500.00", "5000.00").await;
+}
