@@ -1,7 +1,7 @@
 //! Finds borrowers by the start of a phone number, or by the starts of their name's words.
 
 use serde::Serialize;
-use sqlx::PgPool;
+use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -64,21 +64,52 @@ async fn search_by_phone(pool: &PgPool, prefix: &str) -> sqlx::Result<Vec<Borrow
     .await
 }
 
-/// Limits before it sorts, so that a common name does not sort all of its matches.
+/// Finds the words in their order with any spacing ("delacruz" for "Dela Cruz"), then in any order.
 async fn search_by_name(pool: &PgPool, name: &str) -> sqlx::Result<Vec<BorrowerMatch>> {
+    let mut connection = pool.acquire().await?;
+    let mut words = sqlx::query_scalar!(r#"SELECT split_name($1) AS "words!""#, name)
+        .fetch_one(&mut *connection)
+        .await?;
+    let joined_words = words.concat();
+    // The longest word is likely to have the fewest index entries.
+    words.sort_by_key(String::len);
+    let Some((longest_word, other_words)) = words.split_last() else {
+        return Ok(Vec::new());
+    };
+
+    let mut user_ids = find_users_by_term(&mut connection, &joined_words, &[]).await?;
+    if user_ids.len() < MAX_RESULT_COUNT as usize && !other_words.is_empty() {
+        user_ids.extend(find_users_by_term(&mut connection, longest_word, other_words).await?);
+    }
     sqlx::query_as!(
         BorrowerMatch,
-        r#"SELECT id AS "id!", full_name, phone AS "phone!", kyc_status AS "kyc_status: _" FROM (
-               SELECT id, full_name, phone, kyc_status FROM users
-               WHERE role = 'borrower' AND phone IS NOT NULL AND split_name(full_name) @@ (
-                   SELECT to_tsquery('simple', string_agg(word || ':*', ' & '))
-                   FROM unnest(tsvector_to_array(split_name($1))) AS word
-               )
-               LIMIT $2
-           ) AS matches ORDER BY full_name, phone"#,
-        name,
+        r#"SELECT id, full_name, phone AS "phone!", kyc_status AS "kyc_status: _" FROM users
+           WHERE id = ANY($1) AND phone IS NOT NULL ORDER BY full_name, phone LIMIT $2"#,
+        &user_ids,
         MAX_RESULT_COUNT,
     )
-    .fetch_all(pool)
+    .fetch_all(&mut *connection)
+    .await
+}
+
+/// `term_prefix` and `word_prefixes` hold only the letters a to z.
+async fn find_users_by_term(
+    connection: &mut PgConnection,
+    term_prefix: &str,
+    word_prefixes: &[String],
+) -> sqlx::Result<Vec<Uuid>> {
+    let patterns: Vec<_> = word_prefixes
+        .iter()
+        .map(|word| format!("% {word}%"))
+        .collect();
+    // `{` is the character after `z`.
+    sqlx::query_scalar!(
+        "SELECT user_id FROM name_terms WHERE term >= $1 AND term < $1 || '{' AND words LIKE ALL($2)
+         ORDER BY term LIMIT $3",
+        term_prefix,
+        &patterns,
+        MAX_RESULT_COUNT,
+    )
+    .fetch_all(connection)
     .await
 }

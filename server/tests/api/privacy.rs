@@ -193,6 +193,21 @@ async fn erasure_leaves_ledger_balanced_and_anonymous() {
 }
 
 #[tokio::test]
+async fn erasure_removes_the_name_from_the_search_index() {
+    let app = TestApp::start().await;
+    let client = create_repaid_borrower(&app).await;
+    request_deletion_and_return_wallet(&app, &client).await;
+    app.set_time("2032-01-10 09:00").await;
+    app.run_jobs().await;
+
+    let terms: Vec<String> = sqlx::query_scalar("SELECT term FROM name_terms")
+        .fetch_all(&app.state.pool)
+        .await
+        .unwrap();
+    assert_eq!(terms, [""; 0]);
+}
+
+#[tokio::test]
 async fn export_holds_every_personal_text() {
     let app = TestApp::start().await;
     let export = create_repaid_borrower(&app)

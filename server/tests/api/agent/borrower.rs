@@ -76,6 +76,24 @@ async fn finds_name_without_accents_case_or_order() {
 }
 
 #[tokio::test]
+async fn finds_name_with_any_spacing() {
+    let chat = start_with_search_target().await;
+    for query in ["delacruz", "de la cruz", "delacruz nina"] {
+        assert_eq!(
+            search_names(&chat, query).await,
+            json!([FULL_NAME]),
+            "{query}"
+        );
+    }
+}
+
+#[tokio::test]
+async fn requires_every_word_of_the_name() {
+    let chat = start_with_search_target().await;
+    assert_eq!(search_names(&chat, "oneil rosa").await, json!([]));
+}
+
+#[tokio::test]
 async fn treats_search_operators_as_text() {
     let chat = start_with_search_target().await;
     for query in ["", "%", "!zz | :*", "日本", "09"] {
