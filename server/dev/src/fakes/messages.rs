@@ -58,6 +58,15 @@ impl<T: Clone> Outbox<T> {
     }
 }
 
+impl FakeSmsSender {
+    /// A code is the first word of its message.
+    pub fn find_latest_code(&self, phone: &str) -> Option<String> {
+        let messages = self.messages.lock().unwrap();
+        let message = messages.iter().rfind(|message| message.phone == phone)?;
+        message.body.split(' ').next().map(str::to_owned)
+    }
+}
+
 #[async_trait]
 impl SmsSender for FakeSmsSender {
     async fn send_sms(&self, phone: &str, body: &str) -> anyhow::Result<()> {
