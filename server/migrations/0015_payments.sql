@@ -8,9 +8,9 @@ CREATE TABLE payments (
     -- NULL for a cash-in.
     loan_id uuid,
     method text NOT NULL,
-    amount numeric(14, 2) NOT NULL CHECK (amount > 0),
-    status text NOT NULL CHECK (status IN ('pending', 'succeeded', 'failed')),
-    failure_reason text CHECK (failure_reason IN ('declined', 'expired')),
+    amount numeric(14, 2) NOT NULL,
+    status text NOT NULL,
+    failure_reason text,
     is_auto_pay boolean NOT NULL,
     -- The start date of a payment that was started as a payoff.
     payoff_date date,
@@ -20,18 +20,29 @@ CREATE TABLE payments (
     -- The remaining columns are set on success.
     provider_ref text,
     receipt_number bigint,
-    amount_paid numeric(14, 2) CHECK (amount_paid > 0),
+    amount_paid numeric(14, 2),
     paid_at timestamptz,
-    breakdown jsonb,
-    CHECK ((status = 'failed') = (failure_reason IS NOT NULL)),
-    CHECK (num_nonnulls(receipt_number, amount_paid, paid_at) = CASE status WHEN 'succeeded' THEN 3 ELSE 0 END),
-    CHECK ((provider_ref IS NOT NULL) = (status = 'succeeded' AND method <> 'wallet')),
-    CHECK (method <> 'wallet' OR (status = 'succeeded' AND loan_id IS NOT NULL))
+    breakdown jsonb
 );
 CREATE INDEX ON payments (user_id, id);
 CREATE INDEX ON payments (loan_id, id);
 -- A wallet payment enters neither of these.
 CREATE INDEX ON payments (user_id, id) WHERE status = 'pending';
 CREATE UNIQUE INDEX ON payments (provider_ref) WHERE provider_ref IS NOT NULL;
+
+CREATE FUNCTION is_valid_payment(payment payments) RETURNS boolean LANGUAGE plpgsql IMMUTABLE AS $$
+BEGIN
+    RETURN payment.amount > 0
+        AND payment.amount_paid > 0
+        AND payment.status IN ('pending', 'succeeded', 'failed')
+        AND payment.failure_reason IN ('declined', 'expired')
+        AND (payment.status = 'failed') = (payment.failure_reason IS NOT NULL)
+        AND num_nonnulls(payment.receipt_number, payment.amount_paid, payment.paid_at)
+            = CASE payment.status WHEN 'succeeded' THEN 3 ELSE 0 END
+        AND (payment.provider_ref IS NOT NULL) = (payment.status = 'succeeded' AND payment.method <> 'wallet')
+        AND (payment.method <> 'wallet' OR (payment.status = 'succeeded' AND payment.loan_id IS NOT NULL));
+END
+$$;
+ALTER TABLE payments ADD CHECK (is_valid_payment(payments));
 
 ALTER TABLE credit_accounts ADD auto_pay_enabled_at timestamptz;

@@ -4,6 +4,7 @@ pub mod account;
 pub mod agent;
 pub mod auth;
 pub mod background;
+mod batch_loader;
 pub mod borrower;
 pub mod chat;
 pub mod checkout;

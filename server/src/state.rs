@@ -4,10 +4,20 @@ use std::{ops::Deref, sync::Arc};
 
 use chrono::{DateTime, NaiveDate, SubsecRound, Utc};
 use sqlx::PgPool;
+use uuid::Uuid;
 
 use crate::{
-    domain::calendar::to_business_date, feature::describe_application, gateway::GatewayHandlers,
-    health::Metrics, jobs::JobQueue, live::LiveHub, providers::Providers, secrets::Secrets,
+    account::{AccountResponse, start_account_loader},
+    auth::{Session, start_session_loader},
+    batch_loader::BatchLoader,
+    domain::calendar::to_business_date,
+    feature::describe_application,
+    gateway::GatewayHandlers,
+    health::Metrics,
+    jobs::JobQueue,
+    live::LiveHub,
+    providers::Providers,
+    secrets::Secrets,
     settings::Settings,
 };
 
@@ -21,6 +31,8 @@ pub struct SharedState {
     pub secrets: Secrets,
     pub jobs: JobQueue,
     pub live: LiveHub,
+    pub(crate) sessions: BatchLoader<Uuid, Session>,
+    pub(crate) accounts: BatchLoader<Uuid, AccountResponse>,
     pub(crate) metrics: Metrics,
     pub(crate) gateway_handlers: GatewayHandlers,
 }
@@ -29,6 +41,8 @@ impl AppState {
     pub fn new(pool: PgPool, providers: Providers, settings: Settings, secrets: Secrets) -> Self {
         let application = describe_application();
         Self(Arc::new(SharedState {
+            sessions: start_session_loader(pool.clone()),
+            accounts: start_account_loader(pool.clone(), providers.clock.clone()),
             pool,
             providers,
             settings,

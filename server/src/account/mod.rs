@@ -4,6 +4,8 @@ mod queries;
 mod response;
 mod routes;
 
+pub(crate) use queries::start_account_loader;
+pub(crate) use response::AccountResponse;
 use utoipa_axum::routes;
 
 use crate::feature::Feature;

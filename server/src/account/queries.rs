@@ -1,10 +1,14 @@
+use std::{collections::HashMap, sync::Arc};
+
 use chrono::{DateTime, Utc};
-use sqlx::PgExecutor;
+use futures_util::TryStreamExt;
+use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::response::{AccountResponse, NextPayment};
 use crate::{
     auth::KycStatus,
+    batch_loader::BatchLoader,
     borrower::{AccountStatus, BorrowerSummary, errors::NOT_APPROVED},
     domain::{
         calendar::to_business_date,
@@ -14,26 +18,55 @@ use crate::{
         rewards::Standing,
     },
     http::Refusal,
+    providers::Clock,
 };
 
+/// The credit account's columns are null before approval.
+struct AccountRow {
+    id: Uuid,
+    kyc_status: Option<KycStatus>,
+    deletion_requested_at: Option<DateTime<Utc>>,
+    security_hold_until: Option<DateTime<Utc>>,
+    credit_limit: Option<Money>,
+    used_credit: Option<Money>,
+    wallet_balance: Option<Money>,
+    cashback_total: Option<Money>,
+    grade: Option<Grade>,
+    status: Option<AccountStatus>,
+    is_auto_pay_enabled: Option<bool>,
+    starting_tier: Option<i16>,
+    starting_streak: Option<i32>,
+    reward_outcomes: Vec<bool>,
+    next_payment: Option<NextPayment>,
+    has_loans: bool,
+    unread_count: i64,
+}
+
+pub(crate) fn start_account_loader(
+    pool: PgPool,
+    clock: Arc<dyn Clock>,
+) -> BatchLoader<Uuid, AccountResponse> {
+    BatchLoader::start(move |user_ids| load_accounts(pool.clone(), user_ids, clock.now()))
+}
+
 /// The most requested route, so it takes one round trip and reads a bounded number of rows.
-pub(super) async fn load_account(
-    executor: impl PgExecutor<'_>,
-    user_id: Uuid,
+async fn load_accounts(
+    pool: PgPool,
+    user_ids: Vec<Uuid>,
     now: DateTime<Utc>,
-) -> sqlx::Result<AccountResponse> {
-    let today = to_business_date(now);
-    let row = sqlx::query!(
-        r#"SELECT kyc_status AS "kyc_status: KycStatus", deletion_requested_at, security_hold_until,
-               credit_limit AS "credit_limit?: Money", used_credit AS "used_credit?: Money",
-               wallet_balance AS "wallet_balance?: Money", cashback_total AS "cashback_total?: Money",
-               grade AS "grade?: Grade", status AS "status?: AccountStatus",
+) -> sqlx::Result<HashMap<Uuid, AccountResponse>> {
+    sqlx::query_as!(
+        AccountRow,
+        r#"SELECT users.id AS "id!", kyc_status AS "kyc_status: _", deletion_requested_at, security_hold_until,
+               credit_limit AS "credit_limit: _", used_credit AS "used_credit: _",
+               wallet_balance AS "wallet_balance: _", cashback_total AS "cashback_total: _",
+               grade AS "grade: _", status AS "status: _",
                is_auto_pay_enabled AS "is_auto_pay_enabled?",
                CASE WHEN checkpoint_date IS NULL THEN opening_tier ELSE checkpoint_tier END AS starting_tier,
                CASE WHEN checkpoint_date IS NOT NULL THEN checkpoint_streak END AS starting_streak,
                ARRAY(
                    SELECT is_on_time FROM installments
-                   WHERE user_id = $1 AND reward_date BETWEEN coalesce(checkpoint_date, '-infinity') AND $2
+                   WHERE user_id = users.id AND reward_date BETWEEN coalesce(checkpoint_date, '-infinity') AND $2
                    ORDER BY reward_date, is_on_time
                ) AS "reward_outcomes!",
                (
@@ -41,27 +74,32 @@ pub(super) async fn load_account(
                        bill_month, seq, totals.term_months, due_date, totals.amount_due)
                    FROM (
                        SELECT loan_id, seq, due_date FROM installments
-                       WHERE user_id = $1 AND is_outstanding ORDER BY due_date, loan_id, seq LIMIT 1
+                       WHERE user_id = users.id AND is_outstanding ORDER BY due_date, loan_id, seq LIMIT 1
                    ) AS next JOIN loans ON loans.id = loan_id, LATERAL (
                        SELECT max(seq) AS term_months,
                            sum(fee_due + interest_due + principal_due - fee_paid - interest_paid - principal_paid)
                                FILTER (WHERE due_date <= greatest(next.due_date, $2)) AS amount_due
                        FROM installments WHERE loan_id = next.loan_id
                    ) AS totals
-               ) AS "next_payment: NextPayment",
-               EXISTS (SELECT FROM loans WHERE user_id = $1) AS "has_loans!",
+               ) AS "next_payment: _",
+               EXISTS (SELECT FROM loans WHERE user_id = users.id) AS "has_loans!",
                (
                    SELECT count(*) FROM (
-                       SELECT FROM notifications WHERE user_id = $1 AND read_at IS NULL LIMIT 100
+                       SELECT FROM notifications WHERE user_id = users.id AND read_at IS NULL LIMIT 100
                    ) AS unread
                ) AS "unread_count!"
-           FROM users LEFT JOIN credit_accounts ON user_id = id WHERE id = $1"#,
-        user_id,
-        today,
+           FROM users LEFT JOIN credit_accounts ON user_id = id
+           WHERE id = ANY((SELECT $1::uuid[])::uuid[])"#,
+        &user_ids,
+        to_business_date(now),
     )
-    .fetch_one(executor)
-    .await?;
+    .map(|row| (row.id, build_response(row, now)))
+    .fetch(&pool)
+    .try_collect()
+    .await
+}
 
+fn build_response(row: AccountRow, now: DateTime<Utc>) -> AccountResponse {
     let starting = Standing {
         tier: row.starting_tier.unwrap_or(1),
         on_time_streak: row.starting_streak.unwrap_or(0),
@@ -83,9 +121,9 @@ pub(super) async fn load_account(
         Some(_) => summary.check_borrowing_allowed(now).err(),
         None => Some(NOT_APPROVED.with_detail("user has no credit account")),
     };
-    Ok(AccountResponse {
+    AccountResponse {
         kyc_status: row.kyc_status,
-        business_date: today,
+        business_date: to_business_date(now),
         credit_limit: summary.credit_limit,
         available_credit: summary.get_available_credit(),
         used_credit: summary.used_credit,
@@ -98,5 +136,5 @@ pub(super) async fn load_account(
         next_payment: row.next_payment,
         borrowing_block: borrowing_error.map(Refusal::from),
         unread_count: row.unread_count,
-    })
+    }
 }

@@ -9,7 +9,7 @@ use crate::{
     http::Refusal,
 };
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 #[schema(as = Account)]
 pub struct AccountResponse {
@@ -33,8 +33,8 @@ pub struct AccountResponse {
 }
 
 /// The loan with the earliest unpaid installment. Decoded from an SQL row value, so the field
-/// order matches `load_account`.
-#[derive(Debug, Serialize, ToSchema, sqlx::Type)]
+/// order matches `load_accounts`.
+#[derive(Clone, Debug, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "record")]
 pub struct NextPayment {

@@ -1,16 +1,18 @@
 //! A token is a JWT that names a session row, so deleting the row revokes it.
 
-use std::sync::LazyLock;
+use std::{collections::HashMap, sync::LazyLock};
 
 use chrono::{DateTime, TimeDelta, Utc};
+use futures_util::TryStreamExt;
 use jsonwebtoken::{Algorithm, Header, Validation};
 use serde::{Deserialize, Serialize};
-use sqlx::PgExecutor;
+use sqlx::{PgExecutor, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
     AppState,
+    batch_loader::BatchLoader,
     http::{ApiError, ApiResult, errors::UNAUTHENTICATED},
 };
 
@@ -40,6 +42,7 @@ pub struct Session {
     pub role: Role,
     /// Present for a cashier.
     pub store_id: Option<Uuid>,
+    expires_at: DateTime<Utc>,
 }
 
 #[derive(Serialize, Deserialize)]
@@ -69,34 +72,36 @@ pub async fn create_session(state: &AppState, user_id: Uuid) -> ApiResult<String
 }
 
 pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Session> {
-    load_session(&state.pool, decode_session_id(state, token)?, state.now()).await
-}
-
-pub fn decode_session_id(state: &AppState, token: &str) -> ApiResult<Uuid> {
     let decoded =
         jsonwebtoken::decode::<Claims>(token, &state.secrets.token_decoding_key, &TOKEN_VALIDATION)
             .map_err(|_| {
                 UNAUTHENTICATED.with_detail("token is malformed or has a wrong signature")
             })?;
-    Ok(decoded.claims.sid)
+    let session = state.sessions.load_value(decoded.claims.sid).await?;
+    session
+        .filter(|session| session.expires_at > state.now())
+        .ok_or_else(|| UNAUTHENTICATED.with_detail("session has expired or was revoked"))
 }
 
-pub async fn load_session(
-    executor: impl PgExecutor<'_>,
-    session_id: Uuid,
-    now: DateTime<Utc>,
-) -> ApiResult<Session> {
+pub(crate) fn start_session_loader(pool: PgPool) -> BatchLoader<Uuid, Session> {
+    BatchLoader::start(move |session_ids| load_sessions(pool.clone(), session_ids))
+}
+
+async fn load_sessions(
+    pool: PgPool,
+    session_ids: Vec<Uuid>,
+) -> sqlx::Result<HashMap<Uuid, Session>> {
     sqlx::query_as!(
         Session,
-        r#"SELECT sessions.id, user_id, role AS "role: Role", store_id
+        r#"SELECT sessions.id, user_id, role AS "role: Role", store_id, expires_at
            FROM sessions JOIN users ON users.id = user_id
-           WHERE sessions.id = $1 AND expires_at > $2"#,
-        session_id,
-        now,
+           WHERE sessions.id = ANY((SELECT $1::uuid[])::uuid[])"#,
+        &session_ids,
     )
-    .fetch_optional(executor)
-    .await?
-    .ok_or_else(|| UNAUTHENTICATED.with_detail("session has expired or was revoked"))
+    .map(|session| (session.id, session))
+    .fetch(&pool)
+    .try_collect()
+    .await
 }
 
 pub(super) async fn revoke_session(

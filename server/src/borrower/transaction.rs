@@ -13,7 +13,7 @@ use crate::{
     AppState,
     domain::{calendar::to_business_date, loan::ServicingContext},
     http::{ApiError, ApiResult},
-    idempotency::IdempotentRequest,
+    idempotency::{IdempotencyRecord, IdempotentRequest},
     jobs::{Job, enqueue_job},
     ledger::{Account, JournalEntry},
     live::{Audience, Topic},
@@ -122,10 +122,19 @@ impl BorrowerTransaction {
 
     pub async fn commit(mut self) -> ApiResult<()> {
         if self.account != self.stored_account || !self.writes.is_empty() {
-            self.writes
-                .flush(&mut self.transaction, self.user_id, &self.account, self.now)
-                .await?;
+            self.flush_writes(None).await?;
         }
+        self.commit_and_publish().await
+    }
+
+    async fn flush_writes(&mut self, record: Option<&IdempotencyRecord<'_>>) -> sqlx::Result<bool> {
+        let Self { user_id, now, .. } = *self;
+        self.writes
+            .flush(&mut self.transaction, user_id, &self.account, record, now)
+            .await
+    }
+
+    async fn commit_and_publish(self) -> ApiResult<()> {
         self.transaction.commit().await?;
         if self.has_due_job {
             self.state.jobs.wake_worker();
@@ -145,8 +154,12 @@ impl BorrowerTransaction {
         result: ApiResult<T>,
     ) -> ApiResult<T> {
         let error = match result {
-            Ok(response) if request.store_response(self.connection(), &response).await? => {
-                self.commit().await?;
+            Ok(response)
+                if self
+                    .flush_writes(Some(&request.build_record(&response)?))
+                    .await? =>
+            {
+                self.commit_and_publish().await?;
                 return Ok(response);
             }
             Ok(_) => ApiError::internal("idempotency key conflicted but has no row"),

@@ -1,4 +1,5 @@
-//! Buffers a transaction's postings and wallet entries, and writes them in one statement.
+//! Buffers a transaction's postings and wallet entries, and writes them in one statement with the
+//! account and the idempotency key.
 
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
@@ -7,6 +8,7 @@ use uuid::Uuid;
 use super::CreditAccount;
 use crate::{
     domain::money::Money,
+    idempotency::IdempotencyRecord,
     ledger::{JournalEntry, WalletEntryKind},
 };
 
@@ -68,30 +70,37 @@ impl PendingWrites {
         columns.balances_after.push(balance_after);
     }
 
+    /// Returns false if the key of `record` is already used. The caller then rolls back.
     pub async fn flush(
         &self,
         connection: &mut PgConnection,
         user_id: Uuid,
         account: &CreditAccount,
+        record: Option<&IdempotencyRecord<'_>>,
         now: DateTime<Utc>,
-    ) -> sqlx::Result<()> {
+    ) -> sqlx::Result<bool> {
         let Self {
             postings,
             wallet_entries,
         } = self;
-        sqlx::query!(
-            "WITH new_postings AS (
+        sqlx::query_scalar!(
+            r#"WITH new_postings AS (
                  INSERT INTO postings (user_id, created_at, journal_entry_id, kind, loan_id, reference_id,
                      debit_account, credit_account, amount, effective_at)
-                 SELECT $1, $2, * FROM unnest($3::uuid[], $4::text[], $5::uuid[], $6::uuid[],
-                     $7::text[], $8::text[], $9::numeric[], $10::timestamptz[])
+                 SELECT $1, $2, unnest($3::uuid[]), unnest($4::text[]), unnest($5::uuid[]), unnest($6::uuid[]),
+                     unnest($7::text[]), unnest($8::text[]), unnest($9::numeric[]), unnest($10::timestamptz[])
              ), new_wallet_entries AS (
                  INSERT INTO wallet_entries (user_id, created_at, kind, loan_id, reference_id, amount, balance_after)
-                 SELECT $1, $2, * FROM unnest($11::text[], $12::uuid[], $13::uuid[], $14::numeric[], $15::numeric[])
+                 SELECT $1, $2, unnest($11::text[]), unnest($12::uuid[]), unnest($13::uuid[]),
+                     unnest($14::numeric[]), unnest($15::numeric[])
+             ), new_key AS (
+                 INSERT INTO idempotency_keys (user_id, key, request_hash, response)
+                 SELECT $1, $22, $23, $24 WHERE $22::text IS NOT NULL ON CONFLICT DO NOTHING RETURNING key
              )
              UPDATE credit_accounts SET used_credit = $16, wallet_balance = $17, cashback_total = $18,
-                 last_cooling_off_date = $19, checkpoint_date = $20
-             WHERE user_id = $1",
+                 last_cooling_off_date = $19, checkpoint_date = $20, last_entry_at = coalesce($21, last_entry_at)
+             WHERE user_id = $1
+             RETURNING $22 IS NULL OR EXISTS (SELECT FROM new_key) AS "is_key_unused!""#,
             user_id,
             now,
             &postings.journal_entry_ids,
@@ -112,9 +121,12 @@ impl PendingWrites {
             account.cashback_total as Money,
             account.last_cooling_off_date,
             account.checkpoint_date,
+            (!self.is_empty()).then_some(now),
+            record.map(|record| record.key),
+            record.map(|record| record.request_hash),
+            record.map(|record| record.response.as_str()),
         )
-        .execute(connection)
-        .await?;
-        Ok(())
+        .fetch_one(connection)
+        .await
     }
 }

@@ -52,7 +52,7 @@ impl ErrorCode {
     }
 }
 
-#[derive(Debug, thiserror::Error)]
+#[derive(Clone, Debug, thiserror::Error)]
 #[error("{}: {detail}", code.code)]
 pub struct ApiError {
     pub code: &'static ErrorCode,
@@ -97,7 +97,7 @@ impl From<anyhow::Error> for ApiError {
     }
 }
 
-#[derive(Debug, Serialize, ToSchema)]
+#[derive(Clone, Debug, Serialize, ToSchema)]
 pub struct FieldError {
     /// The field's name in the request.
     pub field: String,

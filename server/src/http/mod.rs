@@ -18,7 +18,7 @@ pub use error::{ApiError, ApiResult, ErrorCode, FieldError};
 pub use extract::{Json, Path, Query, ValidJson, convert_body_rejection, convert_json_error};
 pub use page::{Page, PageQuery};
 pub use refusal::Refusal;
-pub use roles::{Agent, Borrower, BorrowerWithConnection, Cashier};
+pub use roles::{Agent, Borrower, Cashier};
 pub use router::{build_openapi_document, build_router};
 pub use serve::serve_router;
 pub use time_cursor::TimeCursor;

@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use super::{ApiError, error::ErrorCodeName};
 
 /// The error that an action would get, so that the app can explain it beforehand.
-#[derive(Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Serialize, Deserialize, ToSchema)]
 pub struct Refusal {
     #[schema(value_type = ErrorCodeName)]
     pub code: String,

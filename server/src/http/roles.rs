@@ -4,7 +4,6 @@ use axum::{
     extract::FromRequestParts,
     http::{header, request::Parts},
 };
-use sqlx::{Postgres, pool::PoolConnection};
 use uuid::Uuid;
 
 use super::{
@@ -13,7 +12,7 @@ use super::{
 };
 use crate::{
     AppState,
-    auth::{Role, Session, authenticate_token, decode_session_id, load_session},
+    auth::{Role, Session, authenticate_token},
 };
 
 pub struct Borrower {
@@ -28,13 +27,6 @@ pub struct Agent {
 pub struct Cashier {
     pub user_id: Uuid,
     pub store_id: Uuid,
-}
-
-/// A borrower with the connection that checked their session. SQLx spends a round trip on each
-/// connection that returns to the pool, which this saves the most frequent route.
-pub struct BorrowerWithConnection {
-    pub user_id: Uuid,
-    pub connection: PoolConnection<Postgres>,
 }
 
 fn read_bearer_token(parts: &Parts) -> ApiResult<&str> {
@@ -57,30 +49,13 @@ impl FromRequestParts<AppState> for Session {
     }
 }
 
-fn check_role(session: Session, expected: Role) -> ApiResult<Session> {
+async fn require_role(parts: &mut Parts, state: &AppState, expected: Role) -> ApiResult<Session> {
+    let session = Session::from_request_parts(parts, state).await?;
     if session.role != expected {
         let detail = format!("role is {:?}, expected {expected:?}", session.role);
         return Err(FORBIDDEN.with_detail(detail));
     }
     Ok(session)
-}
-
-async fn require_role(parts: &mut Parts, state: &AppState, expected: Role) -> ApiResult<Session> {
-    check_role(Session::from_request_parts(parts, state).await?, expected)
-}
-
-impl FromRequestParts<AppState> for BorrowerWithConnection {
-    type Rejection = ApiError;
-
-    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let session_id = decode_session_id(state, read_bearer_token(parts)?)?;
-        let mut connection = state.pool.acquire().await?;
-        let session = load_session(&mut *connection, session_id, state.now()).await?;
-        Ok(Self {
-            user_id: check_role(session, Role::Borrower)?.user_id,
-            connection,
-        })
-    }
 }
 
 impl FromRequestParts<AppState> for Borrower {

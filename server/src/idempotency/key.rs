@@ -1,7 +1,7 @@
 use aws_lc_rs::digest::{SHA256, digest};
 use axum::{extract::FromRequestParts, http::request::Parts};
 use serde::{Serialize, de::DeserializeOwned};
-use sqlx::{PgConnection, PgExecutor};
+use sqlx::PgExecutor;
 use utoipa::{
     IntoParams,
     openapi::{
@@ -81,25 +81,20 @@ pub struct IdempotentRequest {
     request_hash: Vec<u8>,
 }
 
+/// A row of `idempotency_keys`, which a money transaction writes at commit.
+pub struct IdempotencyRecord<'a> {
+    pub key: &'a str,
+    pub request_hash: &'a [u8],
+    pub response: String,
+}
+
 impl IdempotentRequest {
-    /// Returns false if the key is already used.
-    pub async fn store_response(
-        &self,
-        connection: &mut PgConnection,
-        response: &impl Serialize,
-    ) -> ApiResult<bool> {
-        let response = serde_json::to_string(response).map_err(ApiError::internal)?;
-        let result = sqlx::query!(
-            "INSERT INTO idempotency_keys (user_id, key, request_hash, response)
-             VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING",
-            self.user_id,
-            self.key,
-            self.request_hash,
-            response,
-        )
-        .execute(connection)
-        .await?;
-        Ok(result.rows_affected() == 1)
+    pub fn build_record(&self, response: &impl Serialize) -> ApiResult<IdempotencyRecord<'_>> {
+        Ok(IdempotencyRecord {
+            key: &self.key,
+            request_hash: &self.request_hash,
+            response: serde_json::to_string(response).map_err(ApiError::internal)?,
+        })
     }
 
     /// Fails if the key was used for another request or withdrawn.

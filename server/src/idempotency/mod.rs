@@ -3,7 +3,7 @@
 mod key;
 mod routes;
 
-pub use key::{IdempotencyKey, IdempotentRequest};
+pub use key::{IdempotencyKey, IdempotencyRecord, IdempotentRequest};
 use utoipa_axum::routes;
 
 use crate::feature::Feature;

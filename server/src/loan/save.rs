@@ -104,9 +104,10 @@ async fn write_rows(
          INSERT INTO installments (loan_id, user_id, seq, due_date, earliest_step_date, fee_due, interest_due,
              principal_due, fee_paid, interest_paid, principal_paid, payoff_interest_offset, cashback,
              paid_at, is_outstanding, reward_date, is_on_time)
-         SELECT $1, $2, * FROM unnest($9::int[], $10::date[], $11::date[], $12::numeric[], $13::numeric[],
-             $14::numeric[], $15::numeric[], $16::numeric[], $17::numeric[], $18::numeric[], $19::numeric[],
-             $20::timestamptz[], $21::bool[], $22::date[], $23::bool[])
+         SELECT $1, $2, unnest($9::int[]), unnest($10::date[]), unnest($11::date[]), unnest($12::numeric[]),
+             unnest($13::numeric[]), unnest($14::numeric[]), unnest($15::numeric[]), unnest($16::numeric[]),
+             unnest($17::numeric[]), unnest($18::numeric[]), unnest($19::numeric[]),
+             unnest($20::timestamptz[]), unnest($21::bool[]), unnest($22::date[]), unnest($23::bool[])
          ON CONFLICT (loan_id, seq) DO UPDATE SET due_date = excluded.due_date,
              earliest_step_date = excluded.earliest_step_date, fee_due = excluded.fee_due,
              interest_due = excluded.interest_due, principal_due = excluded.principal_due,

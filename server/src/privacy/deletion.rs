@@ -77,15 +77,13 @@ pub(super) async fn load_deletion_status(
     now: DateTime<Utc>,
 ) -> sqlx::Result<DeletionStatus> {
     let row = sqlx::query!(
-        r#"SELECT deletion_requested_at,
-               (SELECT wallet_balance FROM credit_accounts WHERE user_id = $1) AS "wallet_balance: Money",
-               (SELECT max(created_at) FROM postings WHERE user_id = $1) AS last_entry_at,
+        r#"SELECT deletion_requested_at, wallet_balance AS "wallet_balance?: Money", last_entry_at,
                EXISTS (SELECT FROM loans WHERE user_id = $1 AND state = 'active') AS "has_open_loans!",
                EXISTS (SELECT FROM payments WHERE user_id = $1 AND status = 'pending')
                    OR EXISTS (SELECT FROM credit_purchases WHERE user_id = $1 AND status = 'pending')
                    OR EXISTS (SELECT FROM disbursements WHERE user_id = $1 AND status = 'sending')
                    AS "has_pending_transfers!"
-           FROM users WHERE id = $1"#,
+           FROM users LEFT JOIN credit_accounts ON user_id = id WHERE id = $1"#,
         user_id,
     )
     .fetch_one(executor)

@@ -120,3 +120,30 @@ async fn payment_dated_before_reward_checkpoint_restores_streak() {
         .unwrap();
     assert_eq!(summary.standing.on_time_streak, 1);
 }
+
+#[tokio::test]
+async fn database_refuses_rows_that_break_an_invariant() {
+    let app = TestApp::start().await;
+    let (borrower, client) = app.create_borrower("1000").await;
+    let loan_id = app.create_zero_interest_loan(&borrower).await;
+    let payment = serde_json::json!({ "loanId": loan_id, "method": "wallet", "amount": "974.00" });
+    client.post("/payments", payment).await.expect_success();
+
+    for statement in [
+        "UPDATE credit_accounts SET wallet_balance = -0.01",
+        "UPDATE credit_accounts SET used_credit = -0.01",
+        "UPDATE loans SET monthly_rate = 0.0691",
+        "UPDATE loans SET state = 'closed'",
+        "UPDATE installments SET principal_paid = principal_due + 0.01",
+        "UPDATE installments SET seq = seq + 24",
+        "UPDATE payments SET amount = 0",
+        "UPDATE payments SET receipt_number = NULL",
+        "INSERT INTO wallet_entries (user_id, kind, amount, balance_after, created_at)
+         VALUES (gen_random_uuid(), 'payment', -1, -0.01, now())",
+        "INSERT INTO postings (journal_entry_id, kind, user_id, debit_account, credit_account, amount, effective_at, created_at)
+         VALUES (gen_random_uuid(), 'cash_in', gen_random_uuid(), 'gateway', 'wallet', 0, now(), now())",
+    ] {
+        let error = sqlx::query(statement).execute(&app.state.pool).await.unwrap_err();
+        assert!(error.as_database_error().unwrap().is_check_violation(), "{statement}");
+    }
+}
