@@ -1,4 +1,5 @@
 import type { DeviceState } from '../../dev/device/deviceState.ts';
+import { createReviewApplicant } from '../e2e/support/chat.ts';
 import type { AppDriver, ServerDriver } from '../e2e/support/index.ts';
 import {
   advanceOnboarding,
@@ -31,13 +32,10 @@ function showStep(
   };
 }
 
-function showResult(
-  login: string,
-  text: string,
-  device?: Partial<DeviceState>
-) {
+function showReview(text: string, device?: Partial<DeviceState>) {
   return async ({ app, server }: Context) => {
-    await app.openSignedIn(await server.signInAs(login), { device });
+    const applicant = await createReviewApplicant(server, 'Nina Ramos');
+    await app.openSignedIn(applicant, { device });
     await app.getText(text).first().waitFor();
   };
 }
@@ -134,11 +132,14 @@ defineScreens('onboarding', {
     await completeOnboarding(app, { monthlyIncome: '120000' });
     await app.getText('Approved').waitFor();
   },
-  'under-review': showResult('In review', 'Under review'),
-  'not-eligible': showResult('Not eligible', 'Not eligible'),
+  'under-review': showReview('Under review'),
+  'not-eligible': async ({ app, server }) => {
+    await app.openSignedIn(await server.signInAs('Not eligible'));
+    await app.getText('Not eligible').first().waitFor();
+  },
   'result-loading': async (context) => {
     await hangRequests(context.app, /\/kyc$/);
-    await showResult('In review', 'Your application')(context);
+    await showReview('Your application')(context);
   },
-  'result-offline': showResult('In review', 'Retry', { network: 'airplane' }),
+  'result-offline': showReview('Retry', { network: 'airplane' }),
 });

@@ -19,6 +19,13 @@ import { PaymentBody } from './components/PaymentBody';
 import { PendingActions } from './components/PendingActions';
 import { usePaymentQuery } from './hooks/usePaymentQueries';
 
+function getTitleKey(payment?: Schemas['Payment']) {
+  if (payment?.receipt) {
+    return 'payment.receipt.title';
+  }
+  return payment && !payment.loanId ? 'wallet.cashIn.title' : 'payment.title';
+}
+
 export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>) {
   const { t } = useTranslation();
   const { paymentId, isNew = false } = route.params;
@@ -63,7 +70,7 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>) {
 
   return (
     <Screen
-      title={t(query.data?.receipt ? 'payment.receipt.title' : 'payment.title')}
+      title={t(getTitleKey(query.data))}
       onBack={navigation.goBack}
       headerRight={
         query.data && (

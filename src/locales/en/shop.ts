@@ -3,7 +3,7 @@ export const shop = {
   search: 'Search stores',
   scanStoreQr: 'Scan store QR',
   category: 'Category',
-  fromRate: 'From {{rate}}',
+  fromRate: 'From {{rate}}/mo',
   categories: {
     all: 'All',
     appliances: 'Appliances',

@@ -5,7 +5,7 @@ export const shop: typeof english = {
   search: 'Maghanap',
   scanStoreQr: 'I-scan ang QR',
   category: 'Kategorya',
-  fromRate: 'Mula {{rate}}',
+  fromRate: 'Mula {{rate}}/buwan',
   categories: {
     all: 'Lahat',
     appliances: 'Appliances',
