@@ -3,7 +3,8 @@ export const shop = {
   search: 'Search stores',
   scanStoreQr: 'Scan store QR',
   category: 'Category',
-  fromRate: 'From {{rate}}/mo',
+  fromRate: 'From {{rate}}',
+  ratePeriod: 'a month',
   categories: {
     all: 'All',
     appliances: 'Appliances',

@@ -5,7 +5,8 @@ export const shop: typeof english = {
   search: 'Maghanap',
   scanStoreQr: 'I-scan ang QR',
   category: 'Kategorya',
-  fromRate: 'Mula {{rate}}/buwan',
+  fromRate: 'Mula {{rate}}',
+  ratePeriod: 'kada buwan',
   categories: {
     all: 'Lahat',
     appliances: 'Appliances',
