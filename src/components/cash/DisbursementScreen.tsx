@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useRefresh } from '../../hooks';
 import { useOpenTab, type ScreenProps } from '../../navigation';
-import { Button, Screen, SkeletonHero, SkeletonList } from '../common';
+import { Button, Screen, SkeletonResult } from '../common';
 import { OfflineNotice, QueryContent } from '../data';
 import { DisbursementStatus } from './components/DisbursementStatus';
 import { useDisbursementQuery } from './hooks/useDisbursementQuery';
@@ -53,15 +53,7 @@ export function DisbursementScreen({
       footer={disbursement.data && footers[disbursement.data.status]}
     >
       <OfflineNotice query={disbursement} />
-      <QueryContent
-        query={disbursement}
-        skeleton={
-          <>
-            <SkeletonHero />
-            <SkeletonList rowCount={2} />
-          </>
-        }
-      >
+      <QueryContent query={disbursement} skeleton={<SkeletonResult />}>
         {(data) => <DisbursementStatus loanId={loanId} disbursement={data} />}
       </QueryContent>
     </Screen>

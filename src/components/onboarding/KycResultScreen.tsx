@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useMe, useRefresh } from '../../hooks';
 import { useOpenTab, type ScreenProps } from '../../navigation';
-import { Button, Screen, SkeletonHero } from '../common';
+import { Button, Screen, SkeletonResult } from '../common';
 import { OfflineNotice, QueryContent } from '../data';
 import { Decision } from './components/Decision';
 import { ProfileButton } from './components/ProfileButton';
@@ -45,7 +45,7 @@ export function KycResultScreen({ navigation }: ScreenProps<'KycResult'>) {
       {...refresh}
     >
       <OfflineNotice query={result} />
-      <QueryContent query={result} skeleton={<SkeletonHero />}>
+      <QueryContent query={result} skeleton={<SkeletonResult />}>
         {(data) => <Decision key={data.status} result={data} />}
       </QueryContent>
     </Screen>
