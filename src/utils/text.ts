@@ -5,6 +5,11 @@ export function formatPhone(phone: string): string {
   return phone.replace(/^\+63(\d{3})(\d{3})(\d{4})$/, '0$1 $2 $3');
 }
 
+/** `formatPhone` with non-breaking spaces, for a number inside a sentence. */
+export function formatInlinePhone(phone: string): string {
+  return formatPhone(phone).replaceAll(' ', '\u00a0');
+}
+
 /** The first letters of the first and last names, ignoring a suffix such as Jr. */
 export function getInitials(fullName: string): string {
   const letters = fullName

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage, useOfflineReason } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { hasErrorCode } from '../../services/api';
-import { formatPhone } from '../../utils';
+import { formatInlinePhone } from '../../utils';
 import { Button, CodeField, IconTile, Screen, Stack, Text } from '../common';
 import { ResendCode } from './components/ResendCode';
 import { useSignInMutation } from './hooks/useSignInMutation';
@@ -70,10 +70,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
           {t('auth.code.title')}
         </Text>
         <Text color="textSecondary">
-          {t('auth.code.sentTo', {
-            // Non-breaking spaces keep the number on one line.
-            phone: formatPhone(phone).replaceAll(' ', '\u00a0'),
-          })}
+          {t('auth.code.sentTo', { phone: formatInlinePhone(phone) })}
         </Text>
       </Stack>
       <CodeField

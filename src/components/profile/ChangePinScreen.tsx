@@ -43,10 +43,12 @@ export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>) {
               checkPin.mutate(pin, { onSuccess: () => setCurrentPin(pin) })
             }
           />
-          <TextLink
-            label={t('common.pin.forgot')}
-            onPress={() => navigation.replace('ResetPin')}
-          />
+          {isOnline && (
+            <TextLink
+              label={t('common.pin.forgot')}
+              onPress={() => navigation.replace('ResetPin')}
+            />
+          )}
         </>
       ) : (
         <NewPinEntry

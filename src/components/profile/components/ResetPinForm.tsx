@@ -1,7 +1,7 @@
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormErrorHandler, useOfflineReason } from '../../../hooks';
-import { formatPhone } from '../../../utils';
+import { formatInlinePhone } from '../../../utils';
 import {
   Button,
   CodeField,
@@ -107,7 +107,7 @@ function ResetCodeField({ phone }: { phone: string }) {
       {...field}
       autoFocus
       label={t('auth.code.label')}
-      hint={t('auth.code.sentTo', { phone: formatPhone(phone) })}
+      hint={t('auth.code.sentTo', { phone: formatInlinePhone(phone) })}
       onChangeText={onChange}
     />
   );
