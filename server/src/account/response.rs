@@ -32,8 +32,8 @@ pub struct AccountResponse {
     pub unread_count: i64,
 }
 
-/// The loan with the earliest unpaid installment. Decoded from an SQL row value, so the field
-/// order matches `load_accounts`.
+/// The loan with the earliest unpaid installment.
+// Decoded from an SQL row value, so the field order matches `load_accounts`.
 #[derive(Clone, Debug, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "record")]

@@ -84,7 +84,7 @@ async fn search_by_name(pool: &PgPool, name: &str) -> sqlx::Result<Vec<BorrowerM
     sqlx::query_as!(
         BorrowerMatch,
         r#"SELECT id, full_name, phone AS "phone!", kyc_status AS "kyc_status: _" FROM users
-           WHERE id = ANY($1) AND phone IS NOT NULL ORDER BY full_name, phone LIMIT $2"#,
+           WHERE id = ANY((SELECT $1::uuid[])::uuid[]) AND phone IS NOT NULL ORDER BY full_name, phone LIMIT $2"#,
         &user_ids,
         MAX_RESULT_COUNT,
     )

@@ -121,7 +121,7 @@ pub async fn load_thread_summaries(
            FROM chat_threads AS thread
            JOIN users AS borrowers ON borrowers.id = borrower_id
            LEFT JOIN users AS agents ON agents.id = claimed_by AND claim_expires_at > $2
-           WHERE borrower_id = ANY($1) ORDER BY array_position($1, borrower_id)"#,
+           WHERE borrower_id = ANY((SELECT $1::uuid[])::uuid[]) ORDER BY array_position($1, borrower_id)"#,
         borrower_ids,
         now,
         PREVIEW_LENGTH,

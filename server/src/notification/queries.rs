@@ -42,7 +42,7 @@ pub(super) async fn load_notifications(
                amount AS "amount: Money", due_date, deduplication_key, notifications.created_at, read_at,
                language AS "language: Language", product AS "product?: Product", item_name
            FROM notifications JOIN users ON users.id = user_id LEFT JOIN loans ON loans.id = loan_id
-           WHERE notifications.user_id = $1 AND notifications.id = ANY($2)
+           WHERE notifications.user_id = $1 AND notifications.id = ANY((SELECT $2::uuid[])::uuid[])
            ORDER BY notifications.id DESC"#,
         user_id,
         ids,
@@ -117,7 +117,7 @@ pub(super) async fn store_acknowledgements(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE notifications SET acknowledged_at = $3, next_push_at = NULL
-         WHERE user_id = $1 AND id = ANY($2) AND acknowledged_at IS NULL",
+         WHERE user_id = $1 AND id = ANY((SELECT $2::uuid[])::uuid[]) AND acknowledged_at IS NULL",
         user_id,
         ids,
         now,
