@@ -8,7 +8,7 @@ use tokio::sync::{mpsc, oneshot};
 use crate::http::{ApiError, ApiResult, errors::SERVICE_UNAVAILABLE};
 
 const MAX_BATCH_SIZE: usize = 100;
-const MAX_CONCURRENT_BATCHES: usize = 4;
+const MAX_CONCURRENT_BATCHES: usize = 2;
 /// Keeps a dead connection from blocking later batches.
 const BATCH_TIMEOUT: Duration = Duration::from_secs(12);
 
