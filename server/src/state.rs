@@ -7,7 +7,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::{
-    account::{AccountResponse, start_account_loader},
+    account::{SessionAccount, start_account_loader},
     auth::{Session, start_session_loader},
     batch_loader::BatchLoader,
     domain::calendar::to_business_date,
@@ -32,7 +32,7 @@ pub struct SharedState {
     pub jobs: JobQueue,
     pub live: LiveHub,
     pub(crate) sessions: BatchLoader<Uuid, Session>,
-    pub(crate) accounts: BatchLoader<Uuid, AccountResponse>,
+    pub(crate) accounts: BatchLoader<Uuid, SessionAccount>,
     pub(crate) metrics: Metrics,
     pub(crate) gateway_handlers: GatewayHandlers,
 }

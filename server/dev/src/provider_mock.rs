@@ -47,7 +47,7 @@ pub async fn start_provider_mock(fakes: Fakes) -> std::io::Result<SocketAddr> {
         .route("/transactions", get(find_transaction))
         .route("/messages", post(send_sms))
         .layer(from_fn(require_api_key))
-        .route("/gaan/{*key}", put(put_object))
+        .route("/gaan/{*key}", put(put_object).get(get_object))
         .with_state(fakes);
     let listener = TcpListener::bind("127.0.0.1:0").await?;
     let address = listener.local_addr()?;
@@ -154,5 +154,13 @@ async fn put_object(
     match fakes.storage.put_object(&key, content).await {
         Ok(()) => StatusCode::OK,
         Err(_) => StatusCode::BAD_GATEWAY,
+    }
+}
+
+async fn get_object(State(fakes): State<Fakes>, Path(key): Path<String>) -> Response {
+    match fakes.storage.get_object(&key).await {
+        Ok(Some(content)) => content.into_response(),
+        Ok(None) => StatusCode::NOT_FOUND.into_response(),
+        Err(_) => StatusCode::BAD_GATEWAY.into_response(),
     }
 }

@@ -4,8 +4,7 @@ mod queries;
 mod response;
 mod routes;
 
-pub(crate) use queries::start_account_loader;
-pub(crate) use response::AccountResponse;
+pub(crate) use queries::{SessionAccount, start_account_loader};
 use utoipa_axum::routes;
 
 use crate::feature::Feature;

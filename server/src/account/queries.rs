@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use super::response::{AccountResponse, NextPayment};
 use crate::{
-    auth::KycStatus,
+    auth::{KycStatus, Role, Session},
     batch_loader::BatchLoader,
     borrower::{AccountStatus, BorrowerSummary, errors::NOT_APPROVED},
     domain::{
@@ -21,9 +21,25 @@ use crate::{
     providers::Clock,
 };
 
+#[derive(Clone)]
+pub struct SessionAccount {
+    pub session: Session,
+    pub account: AccountResponse,
+}
+
+impl AsRef<Session> for SessionAccount {
+    fn as_ref(&self) -> &Session {
+        &self.session
+    }
+}
+
 /// The credit account's columns are null before approval.
 struct AccountRow {
-    id: Uuid,
+    session_id: Uuid,
+    user_id: Uuid,
+    role: Role,
+    store_id: Option<Uuid>,
+    expires_at: DateTime<Utc>,
     kyc_status: Option<KycStatus>,
     deletion_requested_at: Option<DateTime<Utc>>,
     security_hold_until: Option<DateTime<Utc>>,
@@ -45,19 +61,20 @@ struct AccountRow {
 pub(crate) fn start_account_loader(
     pool: PgPool,
     clock: Arc<dyn Clock>,
-) -> BatchLoader<Uuid, AccountResponse> {
-    BatchLoader::start(move |user_ids| load_accounts(pool.clone(), user_ids, clock.now()))
+) -> BatchLoader<Uuid, SessionAccount> {
+    BatchLoader::start(move |session_ids| load_accounts(pool.clone(), session_ids, clock.now()))
 }
 
-/// The most requested route, so it takes one round trip and reads a bounded number of rows.
+/// The most requested route, so one round trip reads the session too, and a bounded number of rows.
 async fn load_accounts(
     pool: PgPool,
-    user_ids: Vec<Uuid>,
+    session_ids: Vec<Uuid>,
     now: DateTime<Utc>,
-) -> sqlx::Result<HashMap<Uuid, AccountResponse>> {
+) -> sqlx::Result<HashMap<Uuid, SessionAccount>> {
     sqlx::query_as!(
         AccountRow,
-        r#"SELECT users.id AS "id!", kyc_status AS "kyc_status: _", deletion_requested_at, security_hold_until,
+        r#"SELECT sessions.id AS "session_id!", users.id AS "user_id!", role AS "role!: _", store_id,
+               expires_at AS "expires_at!", kyc_status AS "kyc_status: _", deletion_requested_at, security_hold_until,
                credit_limit AS "credit_limit: _", used_credit AS "used_credit: _",
                wallet_balance AS "wallet_balance: _", cashback_total AS "cashback_total: _",
                grade AS "grade: _", status AS "status: _",
@@ -88,12 +105,22 @@ async fn load_accounts(
                        SELECT FROM notifications WHERE user_id = users.id AND read_at IS NULL LIMIT 100
                    ) AS unread
                ) AS "unread_count!"
-           FROM users LEFT JOIN credit_accounts ON user_id = id
-           WHERE id = ANY((SELECT $1::uuid[])::uuid[])"#,
-        &user_ids,
+           FROM sessions JOIN users ON users.id = user_id LEFT JOIN credit_accounts USING (user_id)
+           WHERE sessions.id = ANY((SELECT $1::uuid[])::uuid[])"#,
+        &session_ids,
         to_business_date(now),
     )
-    .map(|row| (row.id, build_response(row, now)))
+    .map(|row| {
+        let session = Session {
+            id: row.session_id,
+            user_id: row.user_id,
+            role: row.role,
+            store_id: row.store_id,
+            expires_at: row.expires_at,
+        };
+        let account = build_response(row, now);
+        (session.id, SessionAccount { session, account })
+    })
     .fetch(&pool)
     .try_collect()
     .await

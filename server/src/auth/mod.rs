@@ -12,8 +12,8 @@ mod session;
 pub use code::{CodePurpose, CodeSent, parse_phone_field, send_code, verify_code};
 pub use pin::{Pin, hash_new_pin, store_pin_hash, verify_pin};
 pub use queries::{KycStatus, find_or_create_user};
-pub(crate) use session::start_session_loader;
 pub use session::{Role, Session, authenticate_token, create_session, revoke_sessions};
+pub(crate) use session::{authenticate_with_loader, start_session_loader};
 use utoipa_axum::{router::UtoipaMethodRouterExt, routes};
 
 use crate::feature::Feature;

@@ -42,7 +42,13 @@ pub struct Session {
     pub role: Role,
     /// Present for a cashier.
     pub store_id: Option<Uuid>,
-    expires_at: DateTime<Utc>,
+    pub expires_at: DateTime<Utc>,
+}
+
+impl AsRef<Self> for Session {
+    fn as_ref(&self) -> &Self {
+        self
+    }
 }
 
 #[derive(Serialize, Deserialize)]
@@ -72,14 +78,26 @@ pub async fn create_session(state: &AppState, user_id: Uuid) -> ApiResult<String
 }
 
 pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Session> {
+    authenticate_with_loader(state, token, &state.sessions).await
+}
+
+/// `loader` reads a session by its id, and can read its user's data in the same query.
+pub(crate) async fn authenticate_with_loader<Value>(
+    state: &AppState,
+    token: &str,
+    loader: &BatchLoader<Uuid, Value>,
+) -> ApiResult<Value>
+where
+    Value: AsRef<Session> + Clone + Send + 'static,
+{
     let decoded =
         jsonwebtoken::decode::<Claims>(token, &state.secrets.token_decoding_key, &TOKEN_VALIDATION)
             .map_err(|_| {
                 UNAUTHENTICATED.with_detail("token is malformed or has a wrong signature")
             })?;
-    let session = state.sessions.load_value(decoded.claims.sid).await?;
-    session
-        .filter(|session| session.expires_at > state.now())
+    let value = loader.load_value(decoded.claims.sid).await?;
+    value
+        .filter(|value| value.as_ref().expires_at > state.now())
         .ok_or_else(|| UNAUTHENTICATED.with_detail("session has expired or was revoked"))
 }
 

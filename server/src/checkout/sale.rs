@@ -113,7 +113,8 @@ pub async fn load_sales(
                LEFT JOIN users ON users.id = sales.user_id
                LEFT JOIN loans ON loans.id = sales.loan_id
                LEFT JOIN purchases ON purchases.loan_id = sales.loan_id
-           WHERE sales.id = ANY((SELECT $2::uuid[])::uuid[]) AND sales.store_id = $1 ORDER BY sales.id DESC"#,
+           WHERE sales.id = ANY((SELECT $2::uuid[])::uuid[]) AND sales.store_id IS NOT DISTINCT FROM $1
+           ORDER BY sales.id DESC"#,
         store_id,
         sale_ids,
     )

@@ -109,7 +109,8 @@ async fn load_purchases(
                fee AS "fee: _", tip AS "tip: _", refunded_amount AS "refunded_amount: _",
                wallet_refund_amount AS "wallet_refund_amount: _", provider_ref, loan_id, created_at,
                (SELECT due_date FROM installments WHERE loan_id = purchases.loan_id AND seq = 1) AS bill_due_date
-           FROM credit_purchases AS purchases WHERE id = ANY((SELECT $2::uuid[])::uuid[]) AND user_id = $1 ORDER BY id DESC"#,
+           FROM credit_purchases AS purchases
+           WHERE id = ANY((SELECT $2::uuid[])::uuid[]) AND user_id IS NOT DISTINCT FROM $1 ORDER BY id DESC"#,
         user_id,
         purchase_ids,
     )

@@ -12,7 +12,8 @@ use super::{
 };
 use crate::{
     AppState,
-    auth::{Role, Session, authenticate_token},
+    account::SessionAccount,
+    auth::{Role, Session, authenticate_token, authenticate_with_loader},
 };
 
 pub struct Borrower {
@@ -49,13 +50,30 @@ impl FromRequestParts<AppState> for Session {
     }
 }
 
-async fn require_role(parts: &mut Parts, state: &AppState, expected: Role) -> ApiResult<Session> {
-    let session = Session::from_request_parts(parts, state).await?;
+fn check_role(session: &Session, expected: Role) -> ApiResult<()> {
     if session.role != expected {
         let detail = format!("role is {:?}, expected {expected:?}", session.role);
         return Err(FORBIDDEN.with_detail(detail));
     }
+    Ok(())
+}
+
+async fn require_role(parts: &mut Parts, state: &AppState, expected: Role) -> ApiResult<Session> {
+    let session = Session::from_request_parts(parts, state).await?;
+    check_role(&session, expected)?;
     Ok(session)
+}
+
+/// Accepts what `Borrower` accepts.
+impl FromRequestParts<AppState> for SessionAccount {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let token = read_bearer_token(parts)?;
+        let loaded = authenticate_with_loader(state, token, &state.accounts).await?;
+        check_role(&loaded.session, Role::Borrower)?;
+        Ok(loaded)
+    }
 }
 
 impl FromRequestParts<AppState> for Borrower {

@@ -24,7 +24,8 @@ pub async fn load_loans(
                        (fee_paid, interest_paid, principal_paid), payoff_interest_offset, cashback, paid_at)
                    FROM installments WHERE loan_id = loans.id ORDER BY seq
                ) AS "installments!: _"
-           FROM loans WHERE id = ANY((SELECT $2::uuid[])::uuid[]) AND user_id = $1 ORDER BY id DESC"#,
+           FROM loans WHERE id = ANY((SELECT $2::uuid[])::uuid[]) AND user_id IS NOT DISTINCT FROM $1
+           ORDER BY id DESC"#,
         user_id,
         loan_ids,
     )

@@ -85,8 +85,7 @@ pub async fn load_loan_responses(
         r#"SELECT stores.name AS "store_name?", stores.category AS "store_category?", last_cooling_off_date,
                (SELECT max(created_at) FROM flexi_changes WHERE loan_id = loans.id) AS last_flexi_at
            FROM loans JOIN credit_accounts USING (user_id) LEFT JOIN stores ON stores.id = store_id
-           WHERE loans.id = ANY((SELECT $2::uuid[])::uuid[]) AND user_id = $1 ORDER BY loans.id DESC"#,
-        user_id,
+           WHERE loans.id = ANY((SELECT $1::uuid[])::uuid[]) ORDER BY loans.id DESC"#,
         &loans.iter().map(|loan| loan.id).collect::<Vec<_>>(),
     )
     .fetch_all(connection)

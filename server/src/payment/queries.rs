@@ -34,7 +34,8 @@ async fn load_payments(
                status AS "status: PaymentStatus", failure_reason AS "failure_reason: PaymentFailureReason",
                is_auto_pay, payoff_date, instruction, created_at, provider_ref, receipt_number,
                amount_paid AS "amount_paid: Money", paid_at, breakdown AS "breakdown: Json<PaymentBreakdown>"
-           FROM payments WHERE id = ANY((SELECT $2::uuid[])::uuid[]) AND user_id = $1 ORDER BY id DESC"#,
+           FROM payments WHERE id = ANY((SELECT $2::uuid[])::uuid[]) AND user_id IS NOT DISTINCT FROM $1
+           ORDER BY id DESC"#,
         user_id,
         payment_ids,
     )

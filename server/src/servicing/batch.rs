@@ -21,11 +21,14 @@ impl Job for ServiceDueDate {
 
     async fn run(self, state: &AppState) -> anyhow::Result<JobOutcome> {
         let task = self.task;
+        // With a join, the planner can read every account for each batch.
         let borrowers = sqlx::query!(
-            "SELECT user_id, is_auto_pay_enabled FROM (
-                 SELECT DISTINCT user_id FROM installments
-                 WHERE is_outstanding AND due_date = $1 AND user_id > $2 ORDER BY user_id LIMIT $3
-             ) AS batch JOIN credit_accounts USING (user_id) ORDER BY user_id",
+            r#"SELECT user_id, (SELECT is_auto_pay_enabled FROM credit_accounts WHERE user_id = batch.user_id)
+                   AS "is_auto_pay_enabled!"
+               FROM (
+                   SELECT DISTINCT user_id FROM installments
+                   WHERE is_outstanding AND due_date = $1 AND user_id > $2 ORDER BY user_id LIMIT $3
+               ) AS batch ORDER BY user_id"#,
             task.due_date,
             self.after_user_id,
             BATCH_SIZE,

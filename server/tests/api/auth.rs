@@ -131,5 +131,7 @@ async fn rejects_expired_session() {
         .execute(&app.state.pool)
         .await
         .unwrap();
-    client.get("/me").await.assert_error(401, "unauthenticated");
+    for path in ["/me", "/account"] {
+        client.get(path).await.assert_error(401, "unauthenticated");
+    }
 }

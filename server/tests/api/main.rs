@@ -27,4 +27,5 @@ mod quote;
 mod rewards;
 mod store;
 mod support;
+mod upgrade;
 mod wallet;

@@ -46,7 +46,11 @@ pub struct TestApp {
 
 impl TestApp {
     pub async fn start() -> Self {
-        let database = Arc::new(TestDatabase::generate());
+        Self::start_on_database(TestDatabase::generate()).await
+    }
+
+    /// Creates `database` if it does not exist, and applies the pending migrations.
+    pub async fn start_on_database(database: TestDatabase) -> Self {
         let pool = prepare_database(&database.url, POOL_SIZE).await.unwrap();
         let fakes = Fakes::load(pool.clone()).await.unwrap();
         fakes
@@ -54,7 +58,7 @@ impl TestApp {
             .set_time(parse_manila_time("2027-01-10 09:00"))
             .await
             .unwrap();
-        Self::serve(DevState::new(pool, fakes).unwrap(), database).await
+        Self::serve(DevState::new(pool, fakes).unwrap(), database.into()).await
     }
 
     /// A second server on the same database and fakes.
