@@ -2,7 +2,8 @@
 
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;
-use serde_json::Value;
+use serde_json::value::RawValue;
+use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -25,7 +26,7 @@ pub struct DataExport {
     exported_at: DateTime<Utc>,
     /// One property per kind of record.
     #[schema(value_type = HashMap<String, Value>)]
-    records: Value,
+    records: Box<RawValue>,
 }
 
 /// The ID number is masked and the photos are only listed: both can be used to take over an account.
@@ -33,7 +34,7 @@ pub(super) async fn build_data_export(state: &AppState, user_id: Uuid) -> ApiRes
     EXPORT_LIMIT
         .consume_attempt(state, &user_id.to_string())
         .await?;
-    let records = sqlx::query_file_scalar!("src/privacy/export.sql", user_id)
+    let Json(records) = sqlx::query_file_scalar!("src/privacy/export.sql", user_id)
         .fetch_one(&state.pool)
         .await?;
     Ok(DataExport {

@@ -79,4 +79,4 @@ SELECT json_build_object(
         SELECT json_build_object('action', action, 'createdAt', created_at)
         FROM audit_entries WHERE borrower_id = $1 ORDER BY created_at
     )
-) AS "records!"
+) AS "records!: Json<Box<RawValue>>"
