@@ -65,6 +65,11 @@ test('pays the amount due from the wallet and opens the receipt', async () => {
   ).toEqual([{ loanId: 'loan-1', method: 'wallet', amount: '974.00' }]);
 });
 
+test('names the selected method beside the Pay button', async () => {
+  await renderPay();
+  expect(await screen.findByText('With Gaan wallet')).toBeOnTheScreen();
+});
+
 test('shows where the money goes and the cashback', async () => {
   await renderPay();
   expect(await screen.findByText('Due Feb 10, 2027')).toBeOnTheScreen();

@@ -22,6 +22,7 @@ import {
 import { QueryContent } from '../data';
 import {
   MethodPicker,
+  SelectedMethod,
   useAmountInput,
   useMethodText,
   useOpenNewPayment,
@@ -63,6 +64,9 @@ export function CashInScreen({ navigation }: ScreenProps<'CashIn'>) {
     );
   }
 
+  const disabledReason =
+    offlineReason ?? (method ? limitError : t('wallet.cashIn.chooseMethod'));
+
   return (
     <Screen
       title={t('wallet.cashIn.title')}
@@ -73,16 +77,14 @@ export function CashInScreen({ navigation }: ScreenProps<'CashIn'>) {
             {cashIn.error && (
               <Notice tone="danger" message={getErrorMessage(cashIn.error)} />
             )}
+            {method && !disabledReason && <SelectedMethod method={method} />}
             <Button
               label={
                 amount
                   ? t('wallet.cashIn.submit', { amount: formatPeso(amount) })
                   : t('wallet.cashIn.title')
               }
-              disabledReason={
-                offlineReason ??
-                (method ? limitError : t('wallet.cashIn.chooseMethod'))
-              }
+              disabledReason={disabledReason}
               isLoading={cashIn.isPending}
               onPress={handleSubmit}
             />

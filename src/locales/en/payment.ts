@@ -53,6 +53,7 @@ export const payment = {
   methods: {
     title: 'Ways to pay',
     choose: 'Choose a way to pay',
+    selected: 'With {{name}}',
     search: 'Find a way to pay',
     noMatchTitle: 'No match',
     noMatchMessage: 'QR Ph works with any bank or e-wallet app.',

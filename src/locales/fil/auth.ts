@@ -7,7 +7,7 @@ export const auth: typeof english = {
     benefits: {
       deals: {
         title: '0% sa piling deal',
-        detail: 'Hanggang 24 buwan, walang credit card',
+        detail: 'Kahit walang credit card',
       },
       speed: {
         title: 'May sagot agad',

@@ -33,7 +33,7 @@ export const common: typeof english = {
   },
   offline: {
     title: 'Offline ka',
-    dataAge: 'Huling na-update noong {{time}}',
+    dataAge: 'Huling update: {{time}}',
     reconnecting: 'Kokonekta kami ulit kapag may signal na.',
   },
   pin: {

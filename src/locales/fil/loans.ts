@@ -4,7 +4,7 @@ export const loans: typeof english = {
   pay: 'Bayaran: {{amount}}',
   leftToPay: 'Natitirang babayaran',
   totalPaid: 'Kabuuang naibayad',
-  paidCount: '{{paidCount}} sa {{termMonths}} ang bayad na',
+  paidCount: 'Bayad: {{paidCount}} sa {{termMonths}}',
   availableAgain: '{{reason}}. Puwede na simula {{date}}.',
   names: {
     bill: 'Credit bill ng {{month}}',

@@ -31,7 +31,7 @@ export const payment: typeof english = {
   },
   payoff: {
     savings: 'Makakatipid ka ng {{savings}}',
-    closesLoan: 'Bayad na lahat pagkatapos nito',
+    closesLoan: 'Tapos na ang loan pagkatapos nito',
     noPenalty: 'Walang penalty kahit maaga kang magbayad.',
     coolingOff:
       'Hanggang {{date}} lang ang cooling-off price na ito. Wala itong cashback o streak.',
@@ -48,8 +48,8 @@ export const payment: typeof english = {
   groupHints: {
     ewallet: 'GCash, Maya at iba pa',
     bank: 'BDO, BPI at iba pa',
-    counter: '7-Eleven, Bayad Center at iba pa',
-    qr: 'I-scan sa kahit anong bank app',
+    counter: '7-Eleven, LBC at iba pa',
+    qr: 'Kahit anong bank app',
   },
   postingTime: {
     instant: 'Instant',
@@ -59,6 +59,7 @@ export const payment: typeof english = {
   methods: {
     title: 'Paano magbayad',
     choose: 'Pumili kung paano magbabayad',
+    selected: 'Gamit ang {{name}}',
     search: 'Maghanap',
     noMatchTitle: 'Walang nahanap',
     noMatchMessage: 'Gumagana ang QR Ph sa kahit anong bank app o e-wallet.',
@@ -150,7 +151,7 @@ export const payment: typeof english = {
     documentTitle: 'Resibo ng bayad sa Gaan',
     titles: {
       paid: 'Pasok na ang bayad',
-      closed: 'Bayad na lahat!',
+      closed: 'Bayad na ang loan!',
       cashIn: 'Pasok na ang cash-in',
     },
     amount: 'Halagang ibinayad',

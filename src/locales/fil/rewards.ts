@@ -22,7 +22,7 @@ export const rewards: typeof english = {
   },
   savings: {
     title: 'Tipid ka ng {{amount}} sa Tier\u00a0{{tier}}',
-    example: 'Sa {{amount}} na cash loan na {{termMonths}} buwan',
+    example: 'Sa {{amount}} na cash loan na {{termMonths}}\u00a0buwan',
   },
   upcoming: {
     title: 'Dagdag sa streak mo',

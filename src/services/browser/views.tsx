@@ -33,7 +33,12 @@ function DatePicker({
           onChange(target.value);
         }
       }}
-      style={{ padding: 14, borderRadius: 12, font: '16px Inter-Regular' }}
+      style={{
+        padding: 14,
+        border: 0,
+        borderRadius: 12,
+        font: '16px Inter-Regular',
+      }}
     />
   );
 }

@@ -15,7 +15,7 @@ interface ChoiceProps<Value extends string> {
 }
 
 interface ChipRowProps<Value extends string> extends ChoiceProps<Value> {
-  /** `scroll` runs to the screen's edges; the other two wrap onto more lines. */
+  /** `scroll` runs to the screen's edges; `wrap` fills each line; `center` wraps too. */
   layout?: 'scroll' | 'wrap' | 'center';
 }
 
@@ -48,7 +48,8 @@ export function ChipRow<Value extends string>({
               minHeight: sizes.touchTarget,
               minWidth: sizes.touchTarget,
               maxWidth: layout === 'scroll' ? undefined : '100%',
-              paddingHorizontal: 14,
+              flexGrow: layout === 'wrap' ? 1 : 0,
+              paddingHorizontal: layout === 'wrap' ? 8 : 14,
               borderWidth: 1,
               borderRadius: radii.control,
               borderColor: isSelected ? colors.accent : colors.border,

@@ -13,7 +13,7 @@ interface DetailRowProps {
   term?: FinanceTermName;
   /** A legend dot that matches a BreakdownBar segment. */
   dotTone?: Tone;
-  /** The emphasised last line. Put a Divider above it. */
+  /** The emphasised line. As the last one, it needs a Divider above it. */
   isTotal?: boolean;
 }
 

@@ -26,6 +26,8 @@ export interface ListRowProps extends Pick<
   valueColor?: ColorName;
   /** Before `value`, such as a Badge. Both move under the title at large text. */
   trailing?: ReactNode;
+  /** Moves `trailing` and `value` under the title at any size. */
+  stacksDetails?: boolean;
   /** Always at the right edge. Defaults to a chevron on a plain pressable row. */
   accessory?: ReactNode;
   /** A lighter, shorter row, for schedules and timelines. */
@@ -45,6 +47,7 @@ export function ListRow({
   value,
   valueColor,
   trailing,
+  stacksDetails = false,
   accessory,
   isCompact = false,
   isDisabled = false,
@@ -53,7 +56,8 @@ export function ListRow({
 }: ListRowProps) {
   const { isLargeText } = useTheme();
   const isNarrow = useIsNarrowWindow();
-  const isStacked = isLargeText || (isNarrow && !!icon && !!trailing);
+  const isStacked =
+    stacksDetails || isLargeText || (isNarrow && !!icon && !!trailing);
   const hasTile = !isLargeText && !(isNarrow && value !== undefined);
   const details = (!!trailing || value !== undefined) && (
     <Row

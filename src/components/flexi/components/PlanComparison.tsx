@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../../theme';
 import type { Schemas } from '../../../types';
 import { formatPeso, formatPesoShort, useDateFormatter } from '../../../utils';
-import { Icon, Row, Stack, Text } from '../../common';
+import { getTextStyle, Icon, Row, Stack, Text } from '../../common';
 
 type Schedule = Schemas['FlexiInstallment'][];
 
@@ -20,7 +20,10 @@ export function PlanComparison({
 }: PlanComparisonProps) {
   const { t } = useTranslation();
   const { formatShortDate } = useDateFormatter();
-  const { isLargeText } = useTheme();
+  const theme = useTheme();
+  const { isLargeText } = theme;
+  // Both figures get one line height, so that the two columns' rows align.
+  const { lineHeight } = getTextStyle(theme, 'title');
 
   function describeSchedule(schedule: Schedule) {
     const [next, following] = schedule;
@@ -50,7 +53,7 @@ export function PlanComparison({
         <Text variant="bodySmall" color="textSecondary">
           {t('flexi.now')}
         </Text>
-        <Text variant="heading" color="textSecondary">
+        <Text variant="heading" color="textSecondary" style={{ lineHeight }}>
           {before.figure}
         </Text>
         <Text variant="caption" color="textSecondary">

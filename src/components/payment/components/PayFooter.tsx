@@ -3,12 +3,14 @@ import { useErrorMessage, useOfflineReason } from '../../../hooks';
 import { formatPeso } from '../../../utils';
 import { Button, Notice } from '../../common';
 import type { PayForm } from '../hooks/usePayForm';
+import { SelectedMethod } from './SelectedMethod';
 
 export function PayFooter({ form }: { form: PayForm }) {
   const { t } = useTranslation();
   const offlineReason = useOfflineReason();
   const getErrorMessage = useErrorMessage();
   const methodReason = form.method ? null : t('payment.methods.choose');
+  const disabledReason = offlineReason ?? methodReason ?? form.limitError;
 
   return (
     <>
@@ -22,13 +24,16 @@ export function PayFooter({ form }: { form: PayForm }) {
           }
         />
       )}
+      {form.method && !disabledReason && (
+        <SelectedMethod method={form.method} />
+      )}
       <Button
         label={
           form.amount
             ? t('payment.pay.submit', { amount: formatPeso(form.amount) })
             : t('payment.pay.title')
         }
-        disabledReason={offlineReason ?? methodReason ?? form.limitError}
+        disabledReason={disabledReason}
         isLoading={form.isSubmitting}
         onPress={form.submit}
       />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../types';
 import { formatPeso, formatRate } from '../../../utils';
-import { BreakdownBar, DetailRow, Divider, ListCard } from '../../common';
+import { BreakdownBar, DetailRow, ListCard } from '../../common';
 
 interface CostBreakdownProps {
   pricing: Schemas['Pricing'];
@@ -20,7 +20,16 @@ export const CostBreakdown = memo(function CostBreakdown({
   const isPaidAtStore = new Decimal(pricing.dueAtStore).gt(0);
   return (
     <ListCard hasDividers={false}>
-      <View style={{ paddingVertical: 8 }}>
+      {/* First, so that a small phone shows it with the slider and the Accept button. */}
+      <DetailRow
+        isTotal
+        term="totalCost"
+        label={t(
+          isCash ? 'quote.lines.totalRepayable' : 'quote.lines.totalCost'
+        )}
+        value={formatPeso(pricing.totalCost)}
+      />
+      <View style={{ paddingBottom: 8 }}>
         <BreakdownBar
           total={pricing.totalCost}
           parts={[
@@ -67,15 +76,6 @@ export const CostBreakdown = memo(function CostBreakdown({
         value={t('quote.perMonth', {
           rate: formatRate(pricing.effectiveMonthlyRate),
         })}
-      />
-      <Divider />
-      <DetailRow
-        isTotal
-        term="totalCost"
-        label={t(
-          isCash ? 'quote.lines.totalRepayable' : 'quote.lines.totalCost'
-        )}
-        value={formatPeso(pricing.totalCost)}
       />
     </ListCard>
   );

@@ -11,7 +11,7 @@ import {
   SkeletonList,
 } from '../../common';
 import { useOffersQuery } from '../hooks/useStoreQueries';
-import { RateBadge } from './RateBadge';
+import { RateRow } from './RateRow';
 
 /** Home's offers, with their heading. Renders nothing if they cannot be loaded. */
 export function OfferList() {
@@ -31,12 +31,12 @@ export function OfferList() {
       />
       <ListCard>
         {offers.deals.map(({ id, storeId, ...deal }) => (
-          <ListRow
+          <RateRow
             key={id}
             {...getCategoryIcon(deal.storeCategory)}
             title={deal.storeName}
             subtitle={t('shop.offers.maxTerm', { count: deal.terms.at(-1) })}
-            trailing={<RateBadge monthlyRate={deal.monthlyRate} />}
+            monthlyRate={deal.monthlyRate}
             onPress={() =>
               navigation.navigate('Store', { storeId, dealId: id })
             }

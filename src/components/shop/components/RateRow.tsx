@@ -1,22 +1,32 @@
 import Decimal from 'decimal.js';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useTheme } from '../../../theme';
 import { formatRate } from '../../../utils';
-import { Badge, Stack, Text, useIsNarrowWindow } from '../../common';
+import { Badge, ListRow, Stack, Text, type ListRowProps } from '../../common';
 
-interface RateBadgeProps {
-  monthlyRate: string;
+interface RateRowProps extends ListRowProps {
+  /** Absent for a store with no current deal. */
+  monthlyRate?: string | null;
 }
 
-export function RateBadge({ monthlyRate }: RateBadgeProps) {
+/** In a narrower window, a rate beside the title makes most store names wrap. */
+const MIN_SIDE_BY_SIDE_WIDTH = 390;
+
+export function RateRow({ monthlyRate, ...rowProps }: RateRowProps) {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const isNarrow = useIsNarrowWindow();
+  const { width } = useWindowDimensions();
+  if (!monthlyRate) {
+    return <ListRow {...rowProps} />;
+  }
   const rate = formatRate(monthlyRate);
   if (new Decimal(monthlyRate).isZero()) {
-    return <Badge tone="success" label={rate} />;
+    const badge = <Badge tone="success" label={rate} />;
+    return <ListRow {...rowProps} trailing={badge} />;
   }
 
+  const isStacked = isLargeText || width < MIN_SIDE_BY_SIDE_WIDTH;
   const content = (
     <>
       <Badge tone="accent" label={t('shop.fromRate', { rate })} />
@@ -25,13 +35,19 @@ export function RateBadge({ monthlyRate }: RateBadgeProps) {
       </Text>
     </>
   );
-  // Beside ListRow's title, two lines leave more width for the store's name.
-  // At large text and in a narrow window, ListRow puts `content` under the title.
-  return isLargeText || isNarrow ? (
-    content
-  ) : (
-    <Stack gap={2} align="center">
-      {content}
-    </Stack>
+  return (
+    <ListRow
+      {...rowProps}
+      stacksDetails={isStacked}
+      trailing={
+        isStacked ? (
+          content
+        ) : (
+          <Stack gap={2} align="center">
+            {content}
+          </Stack>
+        )
+      }
+    />
   );
 }

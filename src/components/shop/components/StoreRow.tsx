@@ -1,7 +1,7 @@
 import type { Schemas } from '../../../types';
-import { getCategoryIcon, ListRow } from '../../common';
+import { getCategoryIcon } from '../../common';
 import { useDealText } from '../hooks/useDealText';
-import { RateBadge } from './RateBadge';
+import { RateRow } from './RateRow';
 
 interface StoreRowProps {
   store: Schemas['StoreSummary'];
@@ -10,13 +10,12 @@ interface StoreRowProps {
 
 export function StoreRow({ store, onPress }: StoreRowProps) {
   const { describeStore } = useDealText();
-  const rate = store.lowestMonthlyRate;
   return (
-    <ListRow
+    <RateRow
       {...getCategoryIcon(store.category)}
       title={store.name}
       subtitle={describeStore(store)}
-      trailing={rate ? <RateBadge monthlyRate={rate} /> : undefined}
+      monthlyRate={store.lowestMonthlyRate}
       onPress={onPress}
     />
   );
