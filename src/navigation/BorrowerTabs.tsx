@@ -14,8 +14,8 @@ import { shopTab } from '../components/shop/routes';
 import { useMe } from '../hooks/useSession';
 import { DeferredTab } from './DeferredTab';
 import { getEntryRoute } from './getEntryRoute';
+import { describeTab, tabNavigatorProps } from './tabOptions';
 import type { TabParamList, TabScreenProps } from './types';
-import { describeTab, useTabOptions } from './useTabOptions';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -38,10 +38,9 @@ export function BorrowerTabs() {
   const isApproved = useMe().kycStatus === 'approved';
   const chatBadgeCount = useChatBadgeCount();
   const { t } = useTranslation();
-  const screenOptions = useTabOptions();
   return (
     <Tab.Navigator
-      screenOptions={screenOptions}
+      {...tabNavigatorProps}
       screenLayout={({ route, options, children }) =>
         route.name === 'Home' ? (
           children

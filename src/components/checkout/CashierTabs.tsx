@@ -4,7 +4,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { describeTab, useTabOptions } from '../../navigation';
+import { describeTab, tabNavigatorProps } from '../../navigation';
 import { CashierAccountScreen } from './CashierAccountScreen';
 import { NewSaleScreen } from './NewSaleScreen';
 import { RedeemScreen } from './RedeemScreen';
@@ -22,7 +22,7 @@ const Tabs = createBottomTabNavigator<CashierTabParamList>();
 export function CashierTabs() {
   const { t } = useTranslation();
   return (
-    <Tabs.Navigator screenOptions={useTabOptions()}>
+    <Tabs.Navigator {...tabNavigatorProps}>
       <Tabs.Screen
         name="NewSale"
         component={NewSaleScreen}
