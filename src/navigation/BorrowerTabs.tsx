@@ -12,12 +12,15 @@ import { homeTab } from '../components/home/routes';
 import { loansTab } from '../components/loans/routes';
 import { shopTab } from '../components/shop/routes';
 import { useMe } from '../hooks/useSession';
-import { DeferredTab } from './DeferredTab';
+import { createDeferredLayout } from './DeferredTab';
 import { getEntryRoute } from './getEntryRoute';
-import { describeTab, tabNavigatorProps } from './tabOptions';
+import { describeTab, renderTabBar, TAB_SCREEN_OPTIONS } from './tabOptions';
 import type { TabParamList, TabScreenProps } from './types';
 
 const MAX_BADGE_COUNT = 99;
+
+/** Every tab mounts at launch: Home in full, and the others as placeholders. */
+const screenOptions = { ...TAB_SCREEN_OPTIONS, lazy: false };
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -39,16 +42,7 @@ export function BorrowerTabs() {
   const chatBadgeCount = useChatBadgeCount();
   const { t } = useTranslation();
   return (
-    <Tab.Navigator
-      {...tabNavigatorProps}
-      screenLayout={({ route, options, children }) =>
-        route.name === 'Home' ? (
-          children
-        ) : (
-          <DeferredTab title={options.title}>{children}</DeferredTab>
-        )
-      }
-    >
+    <Tab.Navigator screenOptions={screenOptions} tabBar={renderTabBar}>
       <Tab.Screen
         name="Home"
         component={isApproved ? homeTab.component : ApplicationRedirect}
@@ -59,11 +53,13 @@ export function BorrowerTabs() {
           <Tab.Screen
             name="Shop"
             component={shopTab.component}
+            layout={createDeferredLayout(shopTab.placeholder)}
             options={describeTab(t('app.tabs.shop'), ShoppingBag)}
           />
           <Tab.Screen
             name="Loans"
             component={loansTab.component}
+            layout={createDeferredLayout(loansTab.placeholder)}
             options={describeTab(t('app.tabs.loans'), ReceiptText)}
           />
         </>
@@ -71,6 +67,7 @@ export function BorrowerTabs() {
       <Tab.Screen
         name="Chat"
         component={chatTab.component}
+        layout={createDeferredLayout(chatTab.placeholder)}
         options={{
           ...describeTab(t('app.tabs.chat'), MessageCircle),
           ...(chatBadgeCount > 0 && {

@@ -4,13 +4,13 @@ import House from 'lucide-react-native/icons/house';
 import { DeviceEventEmitter } from 'react-native';
 import { renderWithProviders } from '../../test/render';
 import { Text } from '../components/common';
-import { describeTab, tabNavigatorProps } from './tabOptions';
+import { describeTab, renderTabBar, TAB_SCREEN_OPTIONS } from './tabOptions';
 
 const Tab = createBottomTabNavigator<{ Home: undefined; Chat: undefined }>();
 
 async function renderTabs(chatBadge?: number) {
   await renderWithProviders(
-    <Tab.Navigator {...tabNavigatorProps}>
+    <Tab.Navigator screenOptions={TAB_SCREEN_OPTIONS} tabBar={renderTabBar}>
       <Tab.Screen name="Home" options={describeTab('Home', House)}>
         {() => <Text>Home screen</Text>}
       </Tab.Screen>

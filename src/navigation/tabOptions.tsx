@@ -5,18 +5,16 @@ import type {
 import { Icon, type IconComponent } from '../components/common';
 import { TabBar } from './TabBar';
 
-const screenOptions: BottomTabNavigationOptions = {
+export const TAB_SCREEN_OPTIONS: BottomTabNavigationOptions = {
   headerShown: false,
   // The navigator toggles `pointerEvents` around each scene. A scene that
   // inherits it is repainted in full on every switch.
   sceneStyle: { pointerEvents: 'auto' },
 };
 
-/** The props of every bottom tab navigator. */
-export const tabNavigatorProps = {
-  screenOptions,
-  tabBar: (props: BottomTabBarProps) => <TabBar {...props} />,
-};
+export function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
 
 export function describeTab(
   title: string,

@@ -83,6 +83,13 @@ export interface TabRoute<Name extends keyof TabParamList> {
   path: string;
 }
 
+export interface DeferredTabRoute<
+  Name extends keyof TabParamList,
+> extends TabRoute<Name> {
+  /** Mounted at launch and shown until `component` renders, so it has no queries or animation. */
+  placeholder: ComponentType;
+}
+
 type AppParamList = RootParamList;
 
 declare global {

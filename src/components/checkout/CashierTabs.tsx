@@ -4,7 +4,11 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { describeTab, tabNavigatorProps } from '../../navigation';
+import {
+  describeTab,
+  renderTabBar,
+  TAB_SCREEN_OPTIONS,
+} from '../../navigation';
 import { CashierAccountScreen } from './CashierAccountScreen';
 import { NewSaleScreen } from './NewSaleScreen';
 import { RedeemScreen } from './RedeemScreen';
@@ -22,7 +26,7 @@ const Tabs = createBottomTabNavigator<CashierTabParamList>();
 export function CashierTabs() {
   const { t } = useTranslation();
   return (
-    <Tabs.Navigator {...tabNavigatorProps}>
+    <Tabs.Navigator screenOptions={TAB_SCREEN_OPTIONS} tabBar={renderTabBar}>
       <Tabs.Screen
         name="NewSale"
         component={NewSaleScreen}

@@ -13,6 +13,7 @@ export * from './content/Badge';
 export * from './content/CopyField';
 export * from './content/QrCode';
 export * from './content/Tiles';
+export * from './feedback/CardPlaceholders';
 export * from './feedback/Confetti';
 export { Notice, OfflineBanner } from './feedback/Notice';
 export type { NoticeTone } from './feedback/Notice';

@@ -1,10 +1,12 @@
-import type { FeatureRoutes, TabRoute } from '../../navigation/types';
+import type { FeatureRoutes, DeferredTabRoute } from '../../navigation/types';
 import { CertificateScreen } from './CertificateScreen';
+import { LoansPlaceholder } from './components/LoansPlaceholder';
 import { LoanScreen } from './LoanScreen';
 import { LoansScreen } from './LoansScreen';
 
-export const loansTab: TabRoute<'Loans'> = {
+export const loansTab: DeferredTabRoute<'Loans'> = {
   component: LoansScreen,
+  placeholder: LoansPlaceholder,
   path: 'loans',
 };
 

@@ -1,9 +1,11 @@
-import type { FeatureRoutes, TabRoute } from '../../navigation/types';
+import type { FeatureRoutes, DeferredTabRoute } from '../../navigation/types';
+import { ShopPlaceholder } from './components/ShopPlaceholder';
 import { ShopScreen } from './ShopScreen';
 import { StoreScreen } from './StoreScreen';
 
-export const shopTab: TabRoute<'Shop'> = {
+export const shopTab: DeferredTabRoute<'Shop'> = {
   component: ShopScreen,
+  placeholder: ShopPlaceholder,
   path: 'shop',
 };
 

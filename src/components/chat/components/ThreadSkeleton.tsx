@@ -7,15 +7,23 @@ const BUBBLES = [
   { align: 'flex-start', width: '58%', height: 60 },
 ] as const;
 
+export function SkeletonBubbles() {
+  return (
+    <Stack>
+      {BUBBLES.map(({ align, width, height }) => (
+        <Stack key={width} align={align}>
+          <SkeletonBlock width={width} height={height} radius={18} />
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
 export function ThreadSkeleton() {
   return (
     <Stack flex={1} justify="flex-end" style={{ paddingBottom: 12 }}>
       <Skeleton>
-        {BUBBLES.map(({ align, width, height }) => (
-          <Stack key={width} align={align}>
-            <SkeletonBlock width={width} height={height} radius={18} />
-          </Stack>
-        ))}
+        <SkeletonBubbles />
       </Skeleton>
     </Stack>
   );
