@@ -1,3 +1,4 @@
+import { createAgent, sendReply } from '../e2e/support/chat.ts';
 import type { AppDriver, ServerDriver } from '../e2e/support/index.ts';
 import { defineScreens } from './catalogue.ts';
 import {
@@ -33,6 +34,12 @@ defineScreens('chat', {
       undefined,
       agent.token
     );
+  },
+  'unread-badge': async ({ app, server }) => {
+    const borrower = await server.createApprovedBorrower();
+    await sendReply(server, await createAgent(server), borrower, 'Hi po!');
+    await app.openSignedIn(borrower);
+    await app.page.getByRole('tab', { name: 'Chat, 1 unread' }).waitFor();
   },
   'empty': async ({ app, server }) => {
     await openEmptyChat(app, server);
